@@ -1,0 +1,5 @@
+export type HapticEffect = 'dragPickup' | 'tick' | 'error';
+
+export interface Haptics {
+  playEffect: (effect: HapticEffect) => void;
+}
