@@ -1,0 +1,28 @@
+import { collectImagePaths } from '../collectImagePaths';
+import { assertNodeCount } from '../importLimits';
+import type { ImportedNotebook } from '../importTypes';
+import type { ImportContext, ParsedNotebook } from '../readerTypes';
+import { enforceTextLimits } from './enforceTextLimits';
+import { unifyKeywords } from './unifyKeywords';
+import { validateTree } from './validateTree';
+
+/** Establishes the guarantees of ImportedNotebook for the output of any reader. */
+export async function validateNotebook(
+  notebook: ParsedNotebook,
+  context: ImportContext,
+): Promise<ImportedNotebook> {
+  const nodesById = await validateTree(notebook.nodes, context);
+  const nodes = await enforceTextLimits(nodesById, context);
+  if (!context.isOwnBackup) assertNodeCount(nodes.length);
+  const { keywords, nodeKeywords } = await unifyKeywords(notebook, nodesById, context);
+  const imagePaths = await collectImagePaths(nodes, context.slicer);
+  return {
+    format: notebook.format,
+    exportedAt: notebook.exportedAt,
+    nodes,
+    keywords,
+    nodeKeywords,
+    imageCount: imagePaths.size,
+    warnings: context.warningLog.formatWarnings(),
+  };
+}
