@@ -1,0 +1,17 @@
+import { AppState, type AppStateStatus } from 'react-native';
+import type { AppLifecycle, LifecycleState } from '../services/AppLifecycle';
+
+// iOS reports "unknown" for a moment at launch.
+function toLifecycleState(status: AppStateStatus): LifecycleState {
+  return status === 'active' || status === 'background' ? status : 'inactive';
+}
+
+export const deviceAppLifecycle: AppLifecycle = {
+  getState: () => toLifecycleState(AppState.currentState),
+  subscribe: (listener) => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      listener(toLifecycleState(status));
+    });
+    return () => subscription.remove();
+  },
+};
