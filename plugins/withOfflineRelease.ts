@@ -1,0 +1,23 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove"/>
+</manifest>
+`;
+
+/** Removes the INTERNET permission from Android release builds. Debug builds need it for Metro. */
+export const withOfflineRelease: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const releaseDirectory = path.join(
+        modConfig.modRequest.platformProjectRoot,
+        'app/src/release',
+      );
+      await mkdir(releaseDirectory, { recursive: true });
+      await writeFile(path.join(releaseDirectory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      return modConfig;
+    },
+  ]);
