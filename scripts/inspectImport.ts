@@ -33,7 +33,7 @@ if (inputPath === undefined || extraArguments.length > 0) {
   process.exitCode = 2;
 } else {
   // npm runs scripts in the project root and keeps the caller's directory in INIT_CWD.
-  inspectImport(resolve(process.env.INIT_CWD ?? '.', inputPath)).catch((error: unknown) => {
+  inspectImport(resolve(String(process.env.INIT_CWD ?? '.'), inputPath)).catch((error: unknown) => {
     console.error(error instanceof Error ? error.message : error);
     process.exitCode = 1;
   });

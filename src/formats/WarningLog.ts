@@ -14,6 +14,10 @@ export class WarningLog {
     this.groups.set(kind, group);
   }
 
+  hasWarning(kind: ImportWarningKind): boolean {
+    return this.groups.has(kind);
+  }
+
   formatWarnings(): string[] {
     return Array.from(this.groups, ([kind, { count, names }]) =>
       formatImportWarning(kind, count, names),

@@ -12,6 +12,8 @@ export const MAX_IMAGE_BYTES = 25 * BYTES_PER_MB;
 export const MAX_ENCODED_IMAGE_LENGTH = 1.5 * MAX_IMAGE_BYTES;
 /** The source of one note, which is held in memory whole. */
 export const MAX_TEXT_BYTES = 25 * BYTES_PER_MB;
+/** A directory, a text file and an image. */
+const MAX_ENTRIES_PER_NODE = 3;
 
 export function assertNodeCount(nodeCount: number): void {
   if (nodeCount > MAX_NODE_COUNT) {
@@ -23,4 +25,11 @@ export function assertTextSize(sizeBytes: number): void {
   if (sizeBytes > MAX_TEXT_BYTES) {
     throw new ImportRejectedError(IMPORT_REJECTIONS.textTooLarge(MAX_TEXT_BYTES / BYTES_PER_MB));
   }
+}
+
+export function assertArchiveSize(expandedBytes: number, entryCount: number): void {
+  if (expandedBytes > MAX_FILE_BYTES) {
+    throw new ImportRejectedError(IMPORT_REJECTIONS.archiveTooLarge(MAX_FILE_BYTES / BYTES_PER_GB));
+  }
+  assertNodeCount(entryCount / MAX_ENTRIES_PER_NODE);
 }

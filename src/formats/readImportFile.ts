@@ -2,8 +2,8 @@ import { IMPORT_REJECTIONS } from '../strings/formatStrings';
 import { BYTES_PER_GB, MAX_FILE_BYTES } from './importLimits';
 import { ImportRejectedError, type ImportedNotebook, type ImportRequest } from './importTypes';
 import type { ImportContext } from './readerTypes';
+import { selectReader } from './selectReader';
 import { throttleProgress } from './throttleProgress';
-import { readExportFile } from './treenotes/readExportFile';
 import { validateNotebook } from './validation/validateNotebook';
 import { WarningLog } from './WarningLog';
 
@@ -23,7 +23,8 @@ export async function readImportFile(request: ImportRequest): Promise<ImportedNo
     onProgress: (fraction) => reportProgress(fraction * READ_PROGRESS_SHARE),
     warningLog: new WarningLog(),
   };
-  const notebook = await validateNotebook(await readExportFile(context), context);
+  const readNotebook = selectReader(request);
+  const notebook = await validateNotebook(await readNotebook(context), context);
   reportProgress(1);
   return notebook;
 }

@@ -18,9 +18,11 @@ export const IMPORT_REJECTIONS = {
   notUtf8: 'The text in this file isn’t UTF-8. Save it again as UTF-8, then import it.',
   truncated: 'This file is incomplete: it stops part-way through. Copy or export it again.',
   invalidJson: 'This file is damaged: it isn’t valid JSON. Export it again.',
+  invalidXml: 'This file is damaged: it isn’t valid XML. Export it again.',
   damagedArchive: 'This archive is damaged or incomplete. Download or create it again.',
   encryptedArchive: 'This archive has a password. Zip the notes again without one.',
-  noNotes: 'There are no notes in this file.',
+  noNotes: (warnings: readonly string[]) =>
+    ['There are no notes to import in this file.', ...warnings].join(' '),
   newerVersion: (version: number) =>
     `This file comes from a newer version of Fernfold (file version ${version}). Update the app, then import it.`,
   invalidSection: (section: string) =>
@@ -59,10 +61,15 @@ const IMPORT_WARNINGS = {
     `${formatCount(count, 'file')} of a kind that Fernfold can’t read will be skipped`,
   unsupportedAttachment: (count) =>
     `${formatCount(count, 'attachment')} will be skipped, because a note holds only text and a picture`,
+  longPath: (count) =>
+    `${formatCount(count, 'file')} nested too deeply in the archive will be skipped`,
   damagedFile: (count) => `${formatCount(count, 'damaged file')} will be skipped`,
   damagedNote: (count) => `${formatCount(count, 'damaged note')} will be skipped`,
-  notUtf8: (count) => `${formatCount(count, 'file')} whose text isn’t UTF-8 will be skipped`,
+  notUtf8: (count) =>
+    `${formatCount(count, 'file')} whose name or text isn’t UTF-8 will be skipped`,
   trashedNote: (count) => `${formatCount(count, 'note')} from the Google Keep bin will be skipped`,
+  unusedLabel: (count) =>
+    `${formatCount(count, 'label')} that no imported note uses will be skipped`,
   encryptedText: (count) =>
     `Encrypted text in ${formatCount(count, 'note')} will be skipped, because only Evernote can open it`,
   reminder: (count) =>

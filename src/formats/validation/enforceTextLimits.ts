@@ -1,12 +1,12 @@
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, type TreeNode } from '../../domain/treeNode';
 import { formatPartTitle } from '../formatPartTitle';
 import type { ImportContext } from '../readerTypes';
-import { truncateText } from '../truncateText';
+import { truncateToLength } from '../truncateToLength';
 
 /** Ends after a line break, or else a space, when one lies in the second half of the part. */
 function takePart(text: string, startIndex: number, maxLength: number): string {
   if (text.length - startIndex <= maxLength) return text.slice(startIndex);
-  const part = truncateText(text.slice(startIndex, startIndex + maxLength + 1), maxLength);
+  const part = truncateToLength(text.slice(startIndex, startIndex + maxLength + 1), maxLength);
   for (const separator of ['\n', ' ']) {
     const separatorIndex = part.lastIndexOf(separator);
     if (separatorIndex >= maxLength / 2) return part.slice(0, separatorIndex + 1);

@@ -3,7 +3,7 @@ import { assertNodeCount } from '../importLimits';
 import type { ImportedNotebook } from '../importTypes';
 import type { ImportContext, ParsedNotebook } from '../readerTypes';
 import { enforceTextLimits } from './enforceTextLimits';
-import { unifyKeywords } from './unifyKeywords';
+import { normalizeKeywords } from './normalizeKeywords';
 import { validateTree } from './validateTree';
 
 /** Establishes the guarantees of ImportedNotebook for the output of any reader. */
@@ -14,7 +14,7 @@ export async function validateNotebook(
   const nodesById = await validateTree(notebook.nodes, context);
   const nodes = await enforceTextLimits(nodesById, context);
   if (!context.isOwnBackup) assertNodeCount(nodes.length);
-  const { keywords, nodeKeywords } = await unifyKeywords(notebook, nodesById, context);
+  const { keywords, nodeKeywords } = await normalizeKeywords(notebook, nodesById, context);
   const imagePaths = await collectImagePaths(nodes, context.slicer);
   return {
     format: notebook.format,

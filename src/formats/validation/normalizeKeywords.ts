@@ -11,12 +11,12 @@ import type { TreeNode } from '../../domain/treeNode';
 import { IMPORT_REJECTIONS } from '../../strings/formatStrings';
 import { ImportRejectedError } from '../importTypes';
 import type { ImportContext } from '../readerTypes';
-import { truncateText } from '../truncateText';
+import { truncateToLength } from '../truncateToLength';
 
 type KeywordRecords = Omit<NotebookRecords, 'nodes'>;
 
 /** Keeps the first keyword of each name, and drops blank names and dangling or repeated links. */
-export async function unifyKeywords(
+export async function normalizeKeywords(
   records: KeywordRecords,
   nodesById: ReadonlyMap<string, TreeNode>,
   { slicer, warningLog }: ImportContext,
@@ -27,7 +27,7 @@ export async function unifyKeywords(
     if (unifiedIds.has(id)) throw new ImportRejectedError(IMPORT_REJECTIONS.duplicateId(id));
     const fullName = normalizeKeywordName(sourceName);
     if (fullName === '') return;
-    const name = truncateText(fullName, MAX_KEYWORD_LENGTH).trimEnd();
+    const name = truncateToLength(fullName, MAX_KEYWORD_LENGTH).trimEnd();
     if (name !== fullName) warningLog.addWarning('longKeyword', fullName);
     const nameKey = getKeywordNameKey(name);
     const keyword = keywordsByNameKey.get(nameKey) ?? { id, name };

@@ -1,0 +1,68 @@
+import { Inflate, ZipPassThrough } from 'fflate';
+import type { TimeSlicer } from '../../domain/timeSlicer';
+import type { ImportRequest } from '../importTypes';
+import { decodeLatin1 } from '../io/decodeLatin1';
+import { CHUNK_LENGTH, forEachChunk } from '../io/forEachChunk';
+import type { ArchiveEntry, EntryVisitor } from './ArchiveEntry';
+import { createDecompressor, type Decompressor } from './createDecompressor';
+import { readDataOffset, readZipDirectory, type ZipHeader } from './readZipDirectory';
+
+const STORED_METHOD = 0;
+const DEFLATE_METHOD = 8;
+
+/** fflate exposes its CRC-32 only as a property of a zip input stream. */
+async function computeCrc32(bytes: Uint8Array, slicer: TimeSlicer): Promise<number> {
+  const stream = new ZipPassThrough('');
+  stream.ondata = () => undefined;
+  await forEachChunk(bytes.length, slicer, (start, end) => stream.push(bytes.subarray(start, end)));
+  stream.push(new Uint8Array(0), true);
+  return stream.crc >>> 0;
+}
+
+async function extractEntry(
+  header: ZipHeader,
+  { reader, slicer }: ImportRequest,
+): Promise<Uint8Array | null> {
+  const startOffset = readDataOffset(reader, header);
+  const endOffset = startOffset + header.compressedBytes;
+  const decompressChunk: Decompressor =
+    header.compressionMethod === STORED_METHOD
+      ? (chunk) => chunk
+      : createDecompressor(new Inflate());
+
+  const bytes = new Uint8Array(header.sizeBytes);
+  let byteCount = 0;
+  for (let offset = startOffset; offset < endOffset; offset += CHUNK_LENGTH) {
+    const chunk = reader.readBytes(offset, Math.min(CHUNK_LENGTH, endOffset - offset));
+    const output = decompressChunk(chunk, offset + CHUNK_LENGTH >= endOffset);
+    if (output === null || byteCount + output.length > bytes.length) return null;
+    bytes.set(output, byteCount);
+    byteCount += output.length;
+    if (slicer.isSliceOver()) await slicer.yieldToUi();
+  }
+  const isIntact =
+    byteCount === bytes.length && (await computeCrc32(bytes, slicer)) === header.crc32;
+  return isIntact ? bytes : null;
+}
+
+function getEntryType({ nameBytes, compressionMethod }: ZipHeader): ArchiveEntry['type'] {
+  if (/[/\\]/.test(decodeLatin1(nameBytes.subarray(-1)))) return 'directory';
+  return [STORED_METHOD, DEFLATE_METHOD].includes(compressionMethod) ? 'file' : 'unsupported';
+}
+
+export async function forEachZipEntry(
+  request: ImportRequest,
+  visitEntry: EntryVisitor,
+): Promise<void> {
+  for (const header of await readZipDirectory(request)) {
+    await visitEntry({
+      nameBytes: header.nameBytes,
+      type: getEntryType(header),
+      sizeBytes: header.sizeBytes,
+      modifiedAt: header.modifiedAt,
+      readBytes: () => extractEntry(header, request),
+    });
+    request.onProgress(Math.min(1, header.localHeaderOffset / request.reader.sizeBytes));
+    if (request.slicer.isSliceOver()) await request.slicer.yieldToUi();
+  }
+}
