@@ -27,9 +27,12 @@ export function assertTextSize(sizeBytes: number): void {
   }
 }
 
-export function assertArchiveSize(expandedBytes: number, entryCount: number): void {
+export function assertExpandedSize(expandedBytes: number): void {
   if (expandedBytes > MAX_FILE_BYTES) {
     throw new ImportRejectedError(IMPORT_REJECTIONS.archiveTooLarge(MAX_FILE_BYTES / BYTES_PER_GB));
   }
+}
+
+export function assertEntryCount(entryCount: number): void {
   assertNodeCount(entryCount / MAX_ENTRIES_PER_NODE);
 }

@@ -1,9 +1,10 @@
+import { compareByCodeUnit } from '../domain/compareText';
 import type { NotebookRecords } from '../domain/notebookRecords';
+import { sortInSlices } from '../domain/sortInSlices';
 import { forEachInSlices, type TimeSlicer } from '../domain/timeSlicer';
 import type { FolderId, TreeNode } from '../domain/treeNode';
 import { appendToGroup } from './appendToGroup';
 import type { ExportRequest } from './exportTypes';
-import { sortInSlices } from './sortInSlices';
 import { throttleProgress } from './throttleProgress';
 
 export interface VisitedNode {
@@ -16,7 +17,7 @@ export interface VisitedNode {
 }
 
 function comparePositions(first: TreeNode, second: TreeNode): number {
-  return first.position - second.position;
+  return first.position - second.position || compareByCodeUnit(first.id, second.id);
 }
 
 async function indexKeywordNames(
@@ -46,7 +47,7 @@ export async function walkRecords(
   const levels: { siblings: TreeNode[]; nextIndex: number }[] = [];
   async function pushLevel(parentId: FolderId): Promise<void> {
     const children = childrenByParentId.get(parentId) ?? [];
-    levels.push({ siblings: await sortInSlices(children, slicer, comparePositions), nextIndex: 0 });
+    levels.push({ siblings: await sortInSlices(children, comparePositions, slicer), nextIndex: 0 });
   }
 
   const reportProgress = throttleProgress(onProgress);

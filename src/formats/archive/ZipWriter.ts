@@ -4,9 +4,9 @@ import type { ExportRequest } from '../exportTypes';
 import { concatenateBytes } from '../io/concatenateBytes';
 import { forEachChunk } from '../io/forEachChunk';
 
-const TEXT_COMPRESSION: DeflateOptions = { level: 1, mem: 0 };
-// Deflate at level 0, not the stored method: Java's ZipInputStream rejects a streamed stored entry.
-const IMAGE_COMPRESSION: DeflateOptions = { level: 0 };
+// Uncompressed, because JPEG does not shrink and compressing small notes is slow without a JIT.
+// Still the deflate method, because Java's ZipInputStream rejects a streamed stored entry.
+const DEFLATE_OPTIONS: DeflateOptions = { level: 0 };
 
 /** Streams entries into a zip file, one after the other. */
 export class ZipWriter {
@@ -20,27 +20,14 @@ export class ZipWriter {
 
   addText(path: string, text: string): Promise<void> {
     const bytes = new TextEncoder().encode(text);
-    return this.addEntry(path, TEXT_COMPRESSION, {
+    return this.addFile(path, {
       sizeBytes: bytes.length,
       readBytes: (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
     });
   }
 
-  addImage(path: string, image: ByteReader): Promise<void> {
-    return this.addEntry(path, IMAGE_COMPRESSION, image);
-  }
-
-  writeDirectory(): void {
-    this.zip.end();
-    this.flushOutputs();
-  }
-
-  private async addEntry(
-    path: string,
-    compression: DeflateOptions,
-    source: Omit<ByteReader, 'close'>,
-  ): Promise<void> {
-    const entry = new ZipDeflate(path, compression);
+  async addFile(path: string, source: Omit<ByteReader, 'close'>): Promise<void> {
+    const entry = new ZipDeflate(path, DEFLATE_OPTIONS);
     entry.mtime = this.request.exportedAt;
     this.zip.add(entry);
     await forEachChunk(source.sizeBytes, this.request.slicer, (start, end) => {
@@ -48,6 +35,11 @@ export class ZipWriter {
       this.flushOutputs();
     });
     entry.push(new Uint8Array(0), true);
+  }
+
+  writeDirectory(): void {
+    this.zip.end();
+    this.flushOutputs();
   }
 
   private flushOutputs(): void {

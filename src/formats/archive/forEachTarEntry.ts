@@ -1,5 +1,5 @@
 import { IMPORT_REJECTIONS } from '../../strings/formatStrings';
-import { assertArchiveSize, BYTES_PER_MB } from '../importLimits';
+import { assertEntryCount, assertExpandedSize, BYTES_PER_MB } from '../importLimits';
 import { ImportRejectedError, type ImportRequest } from '../importTypes';
 import { concatenateBytes } from '../io/concatenateBytes';
 import { decodeLatin1 } from '../io/decodeLatin1';
@@ -70,8 +70,9 @@ export async function forEachTarEntry(
   let offset = 0;
 
   for (;;) {
+    if (request.slicer.isSliceOver()) await request.slicer.yieldToUi();
     const block = await content.readBytes(offset, BLOCK_BYTES);
-    if (block.every((byte) => byte === 0)) return;
+    if (block.every((byte) => byte === 0)) return content.verifyChecksum();
     const sizeBytes = readOctal(block, 124, 12);
     const isValidHeader = sizeBytes >= 0 && hasValidChecksum(block);
     if (!isValidHeader) {
@@ -81,7 +82,7 @@ export async function forEachTarEntry(
 
     const dataOffset = offset + BLOCK_BYTES;
     offset = dataOffset + Math.ceil(sizeBytes / BLOCK_BYTES) * BLOCK_BYTES;
-    assertArchiveSize(offset, entryCount);
+    assertExpandedSize(offset);
 
     const typeFlag = decodeLatin1(readField(block, 156, 1));
     if (typeFlag === GNU_LONG_NAME_TYPE || typeFlag === PAX_HEADER_TYPE) {
@@ -97,6 +98,7 @@ export async function forEachTarEntry(
       });
       longName = null;
       entryCount += 1;
+      assertEntryCount(entryCount);
     }
   }
 }

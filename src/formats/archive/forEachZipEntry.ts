@@ -1,23 +1,14 @@
-import { Inflate, ZipPassThrough } from 'fflate';
-import type { TimeSlicer } from '../../domain/timeSlicer';
+import { Inflate } from 'fflate';
 import type { ImportRequest } from '../importTypes';
 import { decodeLatin1 } from '../io/decodeLatin1';
-import { CHUNK_LENGTH, forEachChunk } from '../io/forEachChunk';
+import { CHUNK_LENGTH } from '../io/forEachChunk';
 import type { ArchiveEntry, EntryVisitor } from './ArchiveEntry';
+import { Crc32 } from './Crc32';
 import { createDecompressor, type Decompressor } from './createDecompressor';
 import { readDataOffset, readZipDirectory, type ZipHeader } from './readZipDirectory';
 
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
-
-/** fflate exposes its CRC-32 only as a property of a zip input stream. */
-async function computeCrc32(bytes: Uint8Array, slicer: TimeSlicer): Promise<number> {
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => undefined;
-  await forEachChunk(bytes.length, slicer, (start, end) => stream.push(bytes.subarray(start, end)));
-  stream.push(new Uint8Array(0), true);
-  return stream.crc >>> 0;
-}
 
 async function extractEntry(
   header: ZipHeader,
@@ -40,8 +31,9 @@ async function extractEntry(
     byteCount += output.length;
     if (slicer.isSliceOver()) await slicer.yieldToUi();
   }
-  const isIntact =
-    byteCount === bytes.length && (await computeCrc32(bytes, slicer)) === header.crc32;
+  const crc32 = new Crc32(slicer);
+  await crc32.addBytes(bytes);
+  const isIntact = byteCount === bytes.length && crc32.finishChecksum() === header.crc32;
   return isIntact ? bytes : null;
 }
 

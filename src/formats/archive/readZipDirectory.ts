@@ -1,6 +1,6 @@
 import type { ByteReader } from '../../services/FileStore';
 import { IMPORT_REJECTIONS } from '../../strings/formatStrings';
-import { assertArchiveSize } from '../importLimits';
+import { assertEntryCount, assertExpandedSize } from '../importLimits';
 import { ImportRejectedError, type ImportRequest } from '../importTypes';
 import { decodeLatin1 } from '../io/decodeLatin1';
 import { formatTimestamp } from '../parseTimestamp';
@@ -132,7 +132,8 @@ export async function readZipDirectory({ reader, slicer }: ImportRequest): Promi
     const { header, endOffset } = readHeader(reader, offset);
     headers.push(header);
     expandedBytes += header.sizeBytes;
-    assertArchiveSize(expandedBytes, headers.length);
+    assertExpandedSize(expandedBytes);
+    assertEntryCount(headers.length);
     // Overlapping entries would let a small file be read many times over.
     compressedBytes += header.compressedBytes;
     assertIntact(compressedBytes <= reader.sizeBytes);

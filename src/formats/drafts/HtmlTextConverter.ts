@@ -24,6 +24,8 @@ export class HtmlTextConverter {
   private readonly openLists: { isOrdered: boolean; itemCount: number }[] = [];
   private openLink: { href: string; text: string } | null = null;
   private lineParts: string[] = [];
+  /** False while the current line holds only indentation. */
+  private hasLineText = false;
   /** The bullet, number or checkbox that starts the current line. */
   private lineMarker = '';
   /** Set at a block boundary, and applied by the next content unless a table cell cancels it. */
@@ -45,10 +47,17 @@ export class HtmlTextConverter {
     this.parser.write(chunk);
   }
 
-  /** Starts a line with a checkbox, in place of its bullet if it has one. */
-  startTask(isChecked: boolean, text = ''): void {
+  /** At the start of a line the checkbox replaces the bullet; after text it is written in place. */
+  addCheckbox(isChecked: boolean): void {
+    if (this.pendingSeparator === 'line') this.endLine();
+    const checkbox = formatListLine({ text: '', isChecked });
+    if (this.hasLineText) this.appendText(checkbox);
+    else this.lineMarker = checkbox;
+  }
+
+  addTaskLine(isChecked: boolean, text: string): void {
     this.endLine();
-    this.lineMarker = formatListLine({ text: '', isChecked });
+    this.addCheckbox(isChecked);
     this.appendText(text);
   }
 
@@ -155,6 +164,7 @@ export class HtmlTextConverter {
     if (this.pendingSeparator === 'cell') this.lineParts.push(' | ');
     this.pendingSeparator = 'none';
     this.lineParts.push(text);
+    this.hasLineText ||= text.trim() !== '';
     if (this.openLink !== null) this.openLink.text += text;
   }
 
@@ -173,6 +183,7 @@ export class HtmlTextConverter {
     const text = this.lineParts.join('').replaceAll('\u00a0', ' ').trimEnd();
     this.lines.push('  '.repeat(depth) + this.lineMarker + text);
     this.lineParts = [];
+    this.hasLineText = false;
     this.lineMarker = '';
   }
 }

@@ -1,6 +1,6 @@
+import { compareByCodeUnit } from '../../domain/compareText';
 import { FORMAT_LABELS } from '../../strings/formatStrings';
 import { appendToGroup } from '../appendToGroup';
-import { compareText } from '../compareText';
 import { HtmlTextConverter, type ElementListener } from '../drafts/HtmlTextConverter';
 import { forEachChunk } from '../io/forEachChunk';
 import { parseTimestamp } from '../parseTimestamp';
@@ -34,7 +34,7 @@ function formatDueDate(dueAt: string, timeZone: string): string {
 
 function writeTasks(tasks: EnexElement[], converter: HtmlTextConverter): void {
   tasks.sort((first, second) =>
-    compareText(findText(first, 'sortweight'), findText(second, 'sortweight')),
+    compareByCodeUnit(findText(first, 'sortweight'), findText(second, 'sortweight')),
   );
   for (const task of tasks) {
     let text = findText(task, 'title').replace(/\s+/g, ' ');
@@ -42,7 +42,7 @@ function writeTasks(tasks: EnexElement[], converter: HtmlTextConverter): void {
     if (dueAt !== null) {
       text += FORMAT_LABELS.dueDateSuffix(formatDueDate(dueAt, findText(task, 'timezone')));
     }
-    converter.startTask(findText(task, 'taskstatus') === 'completed', text);
+    converter.addTaskLine(findText(task, 'taskstatus') === 'completed', text);
   }
 }
 
@@ -64,8 +64,8 @@ export async function convertNoteContent(
 
   const handleElement: ElementListener = (name, { style = '', checked, hash, src }) => {
     const checkedStyle = CHECKED_STYLE.exec(style);
-    if (name === 'li' && checkedStyle !== null) converter.startTask(checkedStyle[1] === 'true');
-    if (name === 'en-todo') converter.startTask(checked === 'true');
+    if (name === 'li' && checkedStyle !== null) converter.addCheckbox(checkedStyle[1] === 'true');
+    if (name === 'en-todo') converter.addCheckbox(checked === 'true');
     if (name === 'en-media') mediaHashes.add(hash);
     if (name === 'img' && src !== undefined) imageUris.push(src);
     if (name === 'en-crypt') {

@@ -1,3 +1,4 @@
+import { appendToGroup } from '../appendToGroup';
 import { buildNotebook } from '../drafts/buildNotebook';
 import { convertTaskList } from '../drafts/convertTaskList';
 import type { NodeDraft } from '../drafts/NodeDraft';

@@ -1,4 +1,5 @@
 import { formatListLine } from '../../domain/listLine';
+import { sortInSlices } from '../../domain/sortInSlices';
 import { forEachInSlices } from '../../domain/timeSlicer';
 import { FORMAT_LABELS } from '../../strings/formatStrings';
 import { HUES } from '../../theme/hues';
@@ -10,7 +11,6 @@ import { isImageType } from '../imageTypes';
 import { normalizeLineBreaks } from '../io/normalizeLineBreaks';
 import { formatTimestamp } from '../parseTimestamp';
 import type { ImportContext } from '../readerTypes';
-import { sortInSlices } from '../sortInSlices';
 import type { KeepFile, KeepNote } from './keepNoteSchema';
 
 // Presets adapt to the dark theme. Brown and grey have no preset, so they become custom colours.
@@ -93,7 +93,7 @@ export async function createKeepDrafts(
   const archiveFolder: NodeDraft = { title: FORMAT_LABELS.archiveFolder, kind: 'folder' };
   const drafts: NodeDraft[] = [];
   const archivedDrafts: NodeDraft[] = [];
-  await forEachInSlices(await sortInSlices(files, slicer, compareFiles), slicer, (file) => {
+  await forEachInSlices(await sortInSlices(files, compareFiles, slicer), slicer, (file) => {
     if (file.note.isTrashed) {
       warningLog.addWarning('trashedNote', file.note.title || getFileName(file.path));
       return;

@@ -1,3 +1,5 @@
+import { compareByCodeUnit } from '../../domain/compareText';
+import { sortInSlices } from '../../domain/sortInSlices';
 import { forEachInSlices } from '../../domain/timeSlicer';
 import type { AttachmentIndex } from '../archive/AttachmentIndex';
 import {
@@ -7,27 +9,25 @@ import {
   normalizePath,
   removeExtension,
 } from '../archive/entryPath';
-import { compareText } from '../compareText';
 import type { NodeDraft } from '../drafts/NodeDraft';
 import { assertNodeCount } from '../importLimits';
 import type { ImportContext } from '../readerTypes';
-import { sortInSlices } from '../sortInSlices';
 import { createTextFileDraft } from './createTextFileDraft';
 import { FOLDER_FILE_STEM } from './FileNameAllocator';
 import type { TextFile } from './parseTextFile';
 
-interface PlacedDraft {
+interface DraftEntry {
   readonly draft: NodeDraft;
   readonly parentPath: string;
   readonly order: number;
   readonly sortKey: string;
 }
 
-function placeDraft(
+function createEntry(
   draft: NodeDraft,
   path: string,
   frontMatter: TextFile['frontMatter'],
-): PlacedDraft {
+): DraftEntry {
   const name = removeExtension(getFileName(path));
   return {
     draft,
@@ -41,8 +41,8 @@ function placeDraft(
   };
 }
 
-function comparePlacedDrafts(first: PlacedDraft, second: PlacedDraft): number {
-  return first.order - second.order || compareText(first.sortKey, second.sortKey);
+function compareEntries(first: DraftEntry, second: DraftEntry): number {
+  return first.order - second.order || compareByCodeUnit(first.sortKey, second.sortKey);
 }
 
 /** True for the file in which this app exports the fields of the folder that its directory is. */
@@ -58,14 +58,14 @@ export async function createMarkdownDrafts(
   context: ImportContext,
 ): Promise<NodeDraft[]> {
   const { slicer } = context;
-  const placedDrafts: PlacedDraft[] = [];
+  const entries: DraftEntry[] = [];
   const foldersByPath = new Map<string, NodeDraft>();
 
   for (const file of files) {
     const draft = await createTextFileDraft(file, attachments, context);
     const path = isFolderFile(file) ? getDirectoryPath(file.path) : file.path;
     if (isFolderFile(file)) foldersByPath.set(path, draft);
-    placedDrafts.push(placeDraft(draft, path, file.frontMatter));
+    entries.push(createEntry(draft, path, file.frontMatter));
     if (slicer.isSliceOver()) await slicer.yieldToUi();
   }
 
@@ -74,16 +74,16 @@ export async function createMarkdownDrafts(
     if (existingFolder !== undefined) return existingFolder;
     const folder: NodeDraft = { title: getFileName(path), kind: 'folder' };
     foldersByPath.set(path, folder);
-    placedDrafts.push(placeDraft(folder, path, {}));
-    assertNodeCount(placedDrafts.length);
+    entries.push(createEntry(folder, path, {}));
+    assertNodeCount(entries.length);
     return folder;
   }
 
   await forEachInSlices(emptyDirectoryPaths, slicer, getOrCreateFolder);
   // The iteration also reaches the folders that it appends, and so creates every ancestor.
-  await forEachInSlices(placedDrafts, slicer, ({ draft, parentPath }) => {
+  await forEachInSlices(entries, slicer, ({ draft, parentPath }) => {
     if (parentPath !== '') draft.parent = getOrCreateFolder(parentPath);
   });
-  const sortedDrafts = await sortInSlices(placedDrafts, slicer, comparePlacedDrafts);
-  return sortedDrafts.map(({ draft }) => draft);
+  const sortedEntries = await sortInSlices(entries, compareEntries, slicer);
+  return sortedEntries.map(({ draft }) => draft);
 }

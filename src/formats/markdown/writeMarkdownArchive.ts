@@ -68,7 +68,7 @@ export async function writeMarkdownArchive(request: ExportRequest): Promise<Expo
     let imageName: string | undefined;
     if (image !== null) {
       imageName = `${stem}.jpg`;
-      await zip.addImage(joinPath(directoryPath, imageName), image).finally(() => image.close());
+      await zip.addFile(joinPath(directoryPath, imageName), image).finally(() => image.close());
     } else if (imagePath !== null) {
       missingImagePaths.add(imagePath);
     }

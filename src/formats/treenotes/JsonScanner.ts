@@ -5,7 +5,7 @@ import { concatenateBytes } from '../io/concatenateBytes';
 import { createUtf8Decoder } from '../io/createUtf8Decoder';
 import { parseJson } from '../io/parseJson';
 
-const BUFFER_BYTES = 64 * 1024;
+export const BUFFER_BYTES = 64 * 1024;
 const QUOTE_BYTE = 0x22;
 const BACKSLASH_BYTE = 0x5c;
 const UTF8_BOM = [0xef, 0xbb, 0xbf];

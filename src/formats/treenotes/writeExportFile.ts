@@ -1,6 +1,6 @@
 import type { TimeSlicer } from '../../domain/timeSlicer';
 import type { ByteReader } from '../../services/FileStore';
-import { collectImagePaths } from '../collectImagePaths';
+import { collectNodeImagePaths } from '../collectNodeImagePaths';
 import type { ExportRequest, ExportResult } from '../exportTypes';
 import { decodeLatin1 } from '../io/decodeLatin1';
 import { forEachChunk } from '../io/forEachChunk';
@@ -19,7 +19,7 @@ function writeBase64(image: ByteReader, output: TextWriter, slicer: TimeSlicer):
 
 export async function writeExportFile(request: ExportRequest): Promise<ExportResult> {
   const { records, slicer } = request;
-  const imagePaths = await collectImagePaths(records.nodes, slicer);
+  const imagePaths = await collectNodeImagePaths(records.nodes, slicer);
 
   const reportProgress = throttleProgress(request.onProgress);
   const recordCount = records.nodes.length + records.keywords.length + records.nodeKeywords.length;

@@ -1,4 +1,4 @@
-import { collectImagePaths } from '../collectImagePaths';
+import { collectNodeImagePaths } from '../collectNodeImagePaths';
 import { assertNodeCount } from '../importLimits';
 import type { ImportedNotebook } from '../importTypes';
 import type { ImportContext, ParsedNotebook } from '../readerTypes';
@@ -15,7 +15,7 @@ export async function validateNotebook(
   const nodes = await enforceTextLimits(nodesById, context);
   if (!context.isOwnBackup) assertNodeCount(nodes.length);
   const { keywords, nodeKeywords } = await normalizeKeywords(notebook, nodesById, context);
-  const imagePaths = await collectImagePaths(nodes, context.slicer);
+  const imagePaths = await collectNodeImagePaths(nodes, context.slicer);
   return {
     format: notebook.format,
     exportedAt: notebook.exportedAt,

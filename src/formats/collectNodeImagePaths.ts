@@ -1,7 +1,7 @@
 import { forEachInSlices, type TimeSlicer } from '../domain/timeSlicer';
 import type { TreeNode } from '../domain/treeNode';
 
-export async function collectImagePaths(
+export async function collectNodeImagePaths(
   nodes: readonly TreeNode[],
   slicer: TimeSlicer,
 ): Promise<Set<string>> {
