@@ -21,14 +21,11 @@ export interface ListProgress {
 }
 
 /** Lines without text are not counted as items. */
+export function countListItems(lines: readonly ListLine[]): ListProgress {
+  const items = lines.filter((line) => line.text.trim() !== '');
+  return { checkedCount: items.filter((item) => item.isChecked).length, itemCount: items.length };
+}
+
 export function getListProgress(body: string): ListProgress {
-  let checkedCount = 0;
-  let itemCount = 0;
-  for (const line of body.split('\n')) {
-    const { text, isChecked } = parseListLine(line);
-    if (text.trim() === '') continue;
-    itemCount += 1;
-    if (isChecked) checkedCount += 1;
-  }
-  return { checkedCount, itemCount };
+  return countListItems(body.split('\n').map(parseListLine));
 }

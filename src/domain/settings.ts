@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CHILD_SORTS, DEFAULT_BG_COLOR, DEFAULT_TEXT_COLOR } from './treeNode';
 
 export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
+export const SHARE_SEPARATORS = ['blankLine', 'dashes'] as const;
 export const FONT_SIZES = [14, 16, 18, 20, 24] as const;
 export const DEFAULT_FONT_SIZE = 16;
 export const MAX_BACKUPS_KEPT = 20;
@@ -13,7 +14,7 @@ const shareOptionsSchema = z.object({
   includeTitles: z.boolean().default(true),
   indentByDepth: z.boolean().default(true),
   includeCheckmarks: z.boolean().default(true),
-  separator: z.enum(['blankLine', 'dashes']).default('blankLine'),
+  separator: z.enum(SHARE_SEPARATORS).default('blankLine'),
 });
 
 export const settingsSchema = z.object({

@@ -32,3 +32,13 @@ export async function forEachInSlices<Item>(
     if (index % ITEMS_PER_DEADLINE_CHECK === 0 && slicer.isSliceOver()) await slicer.yieldToUi();
   }
 }
+
+export async function mapInSlices<Item, Result>(
+  items: Iterable<Item>,
+  slicer: TimeSlicer,
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await forEachInSlices(items, slicer, (item) => results.push(mapItem(item)));
+  return results;
+}

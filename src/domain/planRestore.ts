@@ -1,0 +1,45 @@
+import type { DeletedBranch } from './deletedBranch';
+import type { Keyword, NodeKeyword } from './keyword';
+import { resolveFolderId } from './nodeTree';
+import type { Notebook, NotebookChange } from './notebook';
+import type { NotebookRecords } from './notebookRecords';
+import { getEndPosition } from './positions';
+import { reassignNodeIds, unifyKeywords } from './reassignIds';
+import { mapInSlices, type TimeSlicer } from './timeSlicer';
+import type { TreeNode } from './treeNode';
+
+function relocateBranchRoot({ tree }: Notebook, node: TreeNode): TreeNode {
+  const parentId = resolveFolderId(tree, node.parentId);
+  return parentId === node.parentId
+    ? node
+    : { ...node, parentId, position: getEndPosition(tree, parentId) };
+}
+
+/** The branches must not contain the same node id twice, which holds for those of one delete. */
+export async function planRestore(
+  notebook: Notebook,
+  branches: readonly DeletedBranch[],
+  slicer: TimeSlicer,
+): Promise<NotebookChange> {
+  const entries = branches.flatMap((branch) => branch.entries);
+  const keywordsById = new Map<string, Keyword>();
+  const nodeKeywords: NodeKeyword[] = [];
+  let isAnyIdInUse = false;
+
+  const nodes = await mapInSlices(entries, slicer, ({ node, rootId, keywords }) => {
+    isAnyIdInUse ||= notebook.tree.nodesById.has(node.id);
+    for (const keyword of keywords) {
+      // The current record wins, because the keyword may have been renamed since the delete.
+      keywordsById.set(keyword.id, notebook.keywordsById.get(keyword.id) ?? keyword);
+      nodeKeywords.push({ nodeId: node.id, keywordId: keyword.id });
+    }
+    return node.id === rootId ? relocateBranchRoot(notebook, node) : node;
+  });
+
+  let records: NotebookRecords = { nodes, keywords: [...keywordsById.values()], nodeKeywords };
+  if (isAnyIdInUse) records = await reassignNodeIds(records, slicer);
+  return {
+    removed: { deletedBranches: entries },
+    saved: await unifyKeywords(records, notebook.keywordsById.values(), slicer),
+  };
+}

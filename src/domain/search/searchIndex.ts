@@ -1,0 +1,65 @@
+import { compareByRecency } from '../childOrder';
+import { getDisplayTitle } from '../nodePreview';
+import type { Notebook } from '../notebook';
+import { mergeInSlices, sortInSlices } from '../sortInSlices';
+import { forEachInSlices, type TimeSlicer } from '../timeSlicer';
+import type { TreeNode } from '../treeNode';
+import { foldText } from './foldText';
+
+export interface SearchEntry {
+  readonly node: TreeNode;
+  readonly foldedTitle: string;
+  /** Null until a search first needs it. */
+  foldedBody: string | null;
+}
+
+export interface SearchIndex {
+  /** An entry for every node, most recently modified first. */
+  getEntries: () => Promise<readonly SearchEntry[]>;
+}
+
+export function getFoldedBody(entry: SearchEntry): string {
+  entry.foldedBody ??= foldText(entry.node.body);
+  return entry.foldedBody;
+}
+
+/** The index updates on demand, with its own slicer, so a cancelled search loses no indexing work. */
+export function createSearchIndex(notebook: Notebook, createSlicer: () => TimeSlicer): SearchIndex {
+  const { nodesById } = notebook.tree;
+  const indexedNodes = new Set<TreeNode>();
+  let entries: readonly SearchEntry[] = [];
+  let indexedRevision = -1;
+  let runningUpdate: Promise<void> | null = null;
+
+  async function updateEntries(): Promise<void> {
+    const slicer = createSlicer();
+    const { revision } = notebook;
+    const unchangedEntries: SearchEntry[] = [];
+    await forEachInSlices(entries, slicer, (entry) => {
+      if (nodesById.get(entry.node.id) === entry.node) unchangedEntries.push(entry);
+      else indexedNodes.delete(entry.node);
+    });
+
+    const newEntries: SearchEntry[] = [];
+    await forEachInSlices(nodesById.values(), slicer, (node) => {
+      if (indexedNodes.has(node)) return;
+      indexedNodes.add(node);
+      newEntries.push({ node, foldedTitle: foldText(getDisplayTitle(node)), foldedBody: null });
+    });
+
+    const sortedEntries = await sortInSlices(newEntries, compareByRecency, slicer);
+    entries = await mergeInSlices(sortedEntries, unchangedEntries, compareByRecency, slicer);
+    indexedRevision = revision;
+    runningUpdate = null;
+  }
+
+  return {
+    getEntries: async () => {
+      while (indexedRevision !== notebook.revision) {
+        runningUpdate ??= updateEntries();
+        await runningUpdate;
+      }
+      return entries;
+    },
+  };
+}
