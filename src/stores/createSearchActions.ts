@@ -1,0 +1,31 @@
+import type { Notebook } from '../domain/notebook';
+import {
+  createSearchIndex,
+  type SearchEntry,
+  type SearchIndex,
+} from '../domain/search/searchIndex';
+import { searchNodes, type SearchRequest } from '../domain/search/searchNodes';
+import type { CoreStores } from './createCoreStores';
+
+export interface SearchActions {
+  runSearch: (request: SearchRequest) => Promise<SearchEntry[]>;
+  /** Builds the index ahead of the first keystroke. */
+  prepareIndex: () => void;
+}
+
+export function createSearchActions({ tree, createSlicer }: CoreStores): SearchActions {
+  const indexesByNotebook = new WeakMap<Notebook, SearchIndex>();
+
+  function getSearchIndex(): SearchIndex {
+    const { notebook } = tree.getState();
+    const searchIndex =
+      indexesByNotebook.get(notebook) ?? createSearchIndex(notebook, createSlicer);
+    indexesByNotebook.set(notebook, searchIndex);
+    return searchIndex;
+  }
+
+  return {
+    runSearch: (request) => searchNodes(tree.getState().notebook, getSearchIndex(), request),
+    prepareIndex: () => void getSearchIndex().getEntries(),
+  };
+}

@@ -1,0 +1,182 @@
+import { createStore, type StoreApi } from 'zustand';
+import { isBackupDue, selectBackupsToPrune, type Backup } from '../../domain/backupPolicy';
+import { OperationCancelledError, type TimeSlicer } from '../../domain/timeSlicer';
+import { getBackupPath, listBackups, writeBackupFile } from '../../storage/backupFiles';
+import { createTaskQueue } from '../../storage/createTaskQueue';
+import { MANIFEST_KEY } from '../../storage/databaseLayout';
+import { isStorageFull } from '../../storage/isStorageFull';
+import { BACKUP_STRINGS } from '../../strings/backupStrings';
+import { COMMON_STRINGS } from '../../strings/commonStrings';
+import type { CoreStores } from '../createCoreStores';
+import type { OperationControls } from '../createOperationStore';
+import type { BackupMirrorState } from './createBackupMirrorStore';
+import { estimateExportBytes } from './estimateExportBytes';
+import { pickExternalDirectory } from './pickExternalDirectory';
+import { readSnapshot } from './readSnapshot';
+
+export interface BackupState {
+  /** Newest first. */
+  readonly backups: readonly Backup[];
+  refreshBackups: () => void;
+  /** Reports a failure through the banner. */
+  backUpIfDue: () => Promise<void>;
+  backUpNow: () => Promise<void>;
+  /** Backs up at once, which fills the directory and proves that it is writable. */
+  chooseMirrorDirectory: () => Promise<void>;
+  /** Rejects on failure. An empty notebook needs none. */
+  writeSafetyBackup: (controls: OperationControls) => Promise<void>;
+  /** Exempts the backup that is being restored from pruning. */
+  protectBackup: (fileName: string | null) => void;
+}
+
+export function createBackupStore(
+  core: CoreStores,
+  backupMirror: StoreApi<BackupMirrorState>,
+): StoreApi<BackupState> {
+  const {
+    services,
+    storage,
+    tree,
+    settings,
+    banners,
+    notices,
+    operations,
+    writeQueue,
+    createSlicer,
+  } = core;
+  const { appLifecycle, documentFiles, keyValueStore } = services;
+  const { imageFiles } = storage;
+  const enqueueTask = createTaskQueue();
+  let protectedFileName: string | null = null;
+
+  // Also true before the database is opened, so an unreadable database never displaces a backup.
+  function isNotebookEmpty(): boolean {
+    return tree.getState().notebook.tree.nodesById.size === 0;
+  }
+
+  // In the background a slicer cannot wait for a timer. Waiting for a native call instead lets the
+  // resume event and touches through when the user returns during a long backup.
+  function createBackgroundSlicer(): TimeSlicer {
+    const slicer = createSlicer();
+    return {
+      isSliceOver: slicer.isSliceOver,
+      yieldToUi: async () => {
+        if (appLifecycle.getState() === 'background')
+          await Promise.allSettled([keyValueStore.getItem(MANIFEST_KEY)]);
+        await slicer.yieldToUi();
+      },
+    };
+  }
+
+  async function lacksSpaceForBackup(): Promise<boolean> {
+    const slicer = createSlicer();
+    const records = await readSnapshot(tree.getState().notebook, null, slicer);
+    return isStorageFull(
+      documentFiles,
+      await estimateExportBytes(records, imageFiles.getSizesByPath(), slicer),
+    );
+  }
+
+  return createStore((set, get) => {
+    function showFailure(title: string, message: string): void {
+      banners
+        .getState()
+        .showBanner({ source: 'backup', title, message, onRetry: () => void get().backUpNow() });
+    }
+
+    async function writeBackup(
+      controls: OperationControls,
+      { isSafetyBackup }: Pick<Backup, 'isSafetyBackup'>,
+    ): Promise<void> {
+      const fileName = await imageFiles.suspendCleanup(async () => {
+        const records = await readSnapshot(tree.getState().notebook, null, controls.slicer);
+        if (records.nodes.length === 0) return null;
+        const request = {
+          ...controls,
+          records,
+          exportedAt: new Date().toISOString(),
+          openImage: imageFiles.openImage,
+        };
+        return writeBackupFile(documentFiles, request, isSafetyBackup);
+      });
+      if (fileName === null) return;
+
+      get().refreshBackups();
+      const { backupsKept } = settings.getState().settings;
+      for (const backup of selectBackupsToPrune(
+        get().backups,
+        { fileName, isSafetyBackup },
+        backupsKept,
+      )) {
+        if (backup.fileName !== protectedFileName)
+          documentFiles.removeFile(getBackupPath(backup.fileName));
+      }
+      get().refreshBackups();
+
+      try {
+        await backupMirror.getState().copyBackup(fileName, get().backups);
+        banners.getState().hideBanner('backup');
+      } catch {
+        showFailure(BACKUP_STRINGS.externalCopyFailedTitle, BACKUP_STRINGS.externalCopyFailed);
+      }
+    }
+
+    /** Resolves to whether the backup was written. */
+    async function writeRegularBackup(controls: OperationControls): Promise<boolean> {
+      try {
+        await writeBackup(controls, { isSafetyBackup: false });
+        return true;
+      } catch (error) {
+        if (error instanceof OperationCancelledError) throw error;
+        const isFull = await lacksSpaceForBackup().catch(() => false);
+        if (isFull) showFailure(COMMON_STRINGS.storageFullTitle, BACKUP_STRINGS.skipped);
+        else showFailure(BACKUP_STRINGS.failedTitle, BACKUP_STRINGS.failed);
+        return false;
+      }
+    }
+
+    return {
+      backups: [],
+      refreshBackups: () => set({ backups: listBackups(documentFiles) }),
+
+      backUpIfDue: () =>
+        enqueueTask(async () => {
+          const { backupEveryHours } = settings.getState().settings;
+          if (isNotebookEmpty() || !isBackupDue(get().backups, backupEveryHours, Date.now()))
+            return;
+          // Unsaved edits come first, because the system can suspend the app at any moment.
+          await writeQueue.flushPendingWrites();
+          await writeRegularBackup({
+            slicer: createBackgroundSlicer(),
+            onProgress: () => undefined,
+          });
+        }),
+
+      backUpNow: async () => {
+        if (isNotebookEmpty()) {
+          notices.getState().showError(BACKUP_STRINGS.nothingToBackUp);
+          return;
+        }
+        const labels = { title: BACKUP_STRINGS.backingUp, failureMessage: BACKUP_STRINGS.failed };
+        const isWritten = await operations
+          .getState()
+          .runOperation(labels, (controls) => enqueueTask(() => writeRegularBackup(controls)));
+        if (isWritten) notices.getState().showSuccess(BACKUP_STRINGS.backedUp);
+      },
+
+      chooseMirrorDirectory: async () => {
+        const directory = await pickExternalDirectory(core);
+        if (directory === null) return;
+        backupMirror.getState().setDirectory(directory);
+        if (!isNotebookEmpty()) await get().backUpNow();
+      },
+
+      writeSafetyBackup: (controls) =>
+        enqueueTask(() => writeBackup(controls, { isSafetyBackup: true })),
+
+      protectBackup: (fileName) => {
+        protectedFileName = fileName;
+      },
+    };
+  });
+}

@@ -1,0 +1,139 @@
+import { createStore, type StoreApi } from 'zustand';
+import { ImportRejectedError, type ImportedNotebook } from '../../formats/importTypes';
+import type { PickedDocument } from '../../services/DocumentPicker';
+import { getBackupPath } from '../../storage/backupFiles';
+import { readRecordsFile } from '../../storage/readRecordsFile';
+import { removeTemporaryFiles, TEMPORARY_DIRECTORIES } from '../../storage/temporaryFiles';
+import { BACKUP_STRINGS } from '../../strings/backupStrings';
+import { IMPORT_STRINGS } from '../../strings/transferStrings';
+import type { CoreStores } from '../createCoreStores';
+import { getStepControls, type OperationControls } from '../createOperationStore';
+import type { StartupState } from '../createStartupStore';
+import type { BackupState } from './createBackupStore';
+import { createImportApplier, type ImportMode } from './createImportApplier';
+
+const SOURCE_FILE_PATH = `${TEMPORARY_DIRECTORIES.importSource}/file`;
+
+export interface ValidatedFile {
+  readonly status: 'validated';
+  readonly fileName: string;
+  readonly sizeBytes: number;
+  readonly notebook: ImportedNotebook;
+}
+
+interface RejectedFile {
+  readonly status: 'rejected';
+  readonly fileName: string;
+  readonly message: string;
+}
+
+export interface ImportState {
+  readonly file: ValidatedFile | RejectedFile | null;
+  /** Opens the document picker and validates its result. No note changes. */
+  chooseFile: () => Promise<void>;
+  importFile: (mode: ImportMode) => Promise<void>;
+  discardFile: () => void;
+  /** Replace all, from one of the app's own backups. */
+  restoreBackup: (fileName: string) => Promise<void>;
+}
+
+export function createImportStore(
+  core: CoreStores,
+  backups: StoreApi<BackupState>,
+  startup: StoreApi<StartupState>,
+): StoreApi<ImportState> {
+  const { services, links, notices, operations, systemUi } = core;
+  const { cacheFiles, documentFiles, documentPicker } = services;
+  const { runOperation } = operations.getState();
+  const applyImport = createImportApplier(core, backups, startup);
+
+  async function validateDocument(
+    { uri, name: fileName }: PickedDocument,
+    controls: OperationControls,
+  ): Promise<ValidatedFile | RejectedFile> {
+    try {
+      removeTemporaryFiles(cacheFiles, 'importSource');
+      await cacheFiles.moveFromUri(uri, SOURCE_FILE_PATH);
+      const reader = cacheFiles.openReader(SOURCE_FILE_PATH);
+      const notebook = await readRecordsFile(cacheFiles, {
+        ...controls,
+        fileName,
+        reader,
+        isOwnBackup: false,
+      });
+      if (notebook.nodes.length === 0)
+        throw new ImportRejectedError(
+          [IMPORT_STRINGS.noNotes, ...notebook.warnings.slice(0, 3)].join(' '),
+        );
+      return { status: 'validated', fileName, sizeBytes: reader.sizeBytes, notebook };
+    } catch (error) {
+      if (error instanceof ImportRejectedError)
+        return { status: 'rejected', fileName, message: error.message };
+      throw error;
+    } finally {
+      removeTemporaryFiles(cacheFiles, 'importSource');
+    }
+  }
+
+  function showImportedNotes(message: string): void {
+    links.getState().queueLink({ type: 'list' });
+    notices.getState().showSuccess(message);
+  }
+
+  return createStore((set, get) => ({
+    file: null,
+
+    chooseFile: async () => {
+      const document = await systemUi.openSystemUi(documentPicker.pickDocument).catch(() => {
+        notices.getState().showError(IMPORT_STRINGS.readFailed);
+        return null;
+      });
+      if (document === null) return;
+      set({ file: null });
+      const labels = { title: IMPORT_STRINGS.reading, failureMessage: IMPORT_STRINGS.readFailed };
+      set({ file: await runOperation(labels, (controls) => validateDocument(document, controls)) });
+    },
+
+    importFile: async (mode) => {
+      const labels = {
+        title: IMPORT_STRINGS.importing,
+        failureMessage: IMPORT_STRINGS.importFailed,
+      };
+      await runOperation(labels, async (controls) => {
+        const { file } = get();
+        if (file?.status !== 'validated') return;
+        const { skippedImageCount } = await applyImport(file.notebook, mode, controls);
+        get().discardFile();
+        showImportedNotes(
+          IMPORT_STRINGS.formatImported(file.notebook.nodes.length, skippedImageCount),
+        );
+      });
+    },
+
+    discardFile: () => {
+      set({ file: null });
+      removeTemporaryFiles(cacheFiles, 'stagedImages');
+    },
+
+    restoreBackup: async (fileName) => {
+      const labels = {
+        title: BACKUP_STRINGS.restoring,
+        failureMessage: BACKUP_STRINGS.restoreFailed,
+      };
+      backups.getState().protectBackup(fileName);
+      await runOperation(labels, async (controls) => {
+        const reader = documentFiles.openReader(getBackupPath(fileName));
+        const notebook = await readRecordsFile(cacheFiles, {
+          ...getStepControls(controls, 0, 0.4),
+          fileName,
+          reader,
+          isOwnBackup: true,
+        });
+        await applyImport(notebook, 'replaceAll', getStepControls(controls, 0.4, 1));
+        showImportedNotes(BACKUP_STRINGS.formatRestored(notebook.nodes.length));
+      });
+      backups.getState().protectBackup(null);
+      get().discardFile();
+    },
+  }));
+}
