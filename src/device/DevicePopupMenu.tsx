@@ -6,10 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { type AccessibilityProps, Platform, useColorScheme } from 'react-native';
 import type { MenuAction, MenuItem, PopupMenuProps } from '../services/PopupMenu';
-
-const LIGHT_COLOR_TOKENS = { label: '#000000', dangerLabel: '#D70015', decoration: '#AEAEB2' };
-const DARK_COLOR_TOKENS = { label: '#FFFFFF', dangerLabel: '#FF6961', decoration: '#636366' };
-type ColorTokens = typeof LIGHT_COLOR_TOKENS;
+import { COLOR_TOKENS, type ColorTokens } from '../theme/colorTokens';
 
 // Built from titles, not indexes: Android keeps showing the old items when they change while the
 // menu is open.
@@ -59,7 +56,7 @@ function toNativeItem(item: MenuItem, colors: ColorTokens): NativeMenuAction {
 
 export function DevicePopupMenu({ label, items, children }: PopupMenuProps): ReactElement {
   const themeVariant = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const colors = themeVariant === 'dark' ? DARK_COLOR_TOKENS : LIGHT_COLOR_TOKENS;
+  const colors = COLOR_TOKENS[themeVariant];
 
   // MenuView forwards these to its native view, although its type omits them.
   const accessibilityProps: AccessibilityProps = {

@@ -1,0 +1,12 @@
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { createDeviceServices } from './src/device/createDeviceServices';
+import { createAppStores } from './src/stores/createAppStores';
+
+const services = createDeviceServices();
+const stores = createAppStores(services);
+
+registerRootComponent(() => createElement(App, { services, stores }));

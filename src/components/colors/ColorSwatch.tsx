@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColorTokens } from '../../hooks/useColorTokens';
+import { CORNER_RADII } from '../../theme/layoutTokens';
+import { TouchTarget } from '../controls/TouchTarget';
+
+export const SWATCH_SIZE = 36;
+
+interface ColorSwatchProps {
+  label: string;
+  fillColor?: string;
+  isSelected: boolean;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+export function ColorSwatch({
+  label,
+  fillColor,
+  isSelected,
+  onPress,
+  children,
+}: ColorSwatchProps): ReactElement {
+  const colors = useColorTokens();
+  return (
+    <TouchTarget
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      style={[styles.ring, { borderColor: isSelected ? colors.tint : 'transparent' }]}
+      onPress={onPress}
+    >
+      <View style={[styles.swatch, { backgroundColor: fillColor, borderColor: colors.separator }]}>
+        {children}
+      </View>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', borderWidth: 2, borderRadius: CORNER_RADII.pill },
+  swatch: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: CORNER_RADII.pill,
+    overflow: 'hidden',
+  },
+});

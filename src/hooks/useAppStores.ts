@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { AppStores } from '../stores/createAppStores';
+import { useRequiredContext } from './useRequiredContext';
+
+export const AppStoresContext = createContext<AppStores | null>(null);
+
+export function useAppStores(): AppStores {
+  return useRequiredContext(AppStoresContext, 'AppStoresContext');
+}

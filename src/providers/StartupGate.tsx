@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useAppStores } from '../hooks/useAppStores';
+import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
+import { LoadingScreen } from './LoadingScreen';
+
+interface StartupGateProps {
+  children: ReactNode;
+}
+
+/** Mounts its children only once the notebook has loaded, so a failed read never looks empty. */
+export function StartupGate({ children }: StartupGateProps): ReactNode {
+  const status = useStore(useAppStores().startup, (state) => state.status);
+  if (status === 'loading') return <LoadingScreen />;
+  return status === 'ready' ? children : <RecoveryScreen />;
+}

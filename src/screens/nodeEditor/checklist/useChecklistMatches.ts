@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import type { MatchRange } from '../../../components/text/MarkedText';
+import type { Checklist } from '../../../domain/checklist';
+import { clipRanges } from '../../../domain/textRange';
+import { useFindInNote, type FindProps, type FindState } from '../find/useFindInNote';
+
+interface ChecklistMatches {
+  readonly findState: FindState;
+  readonly matchRangesByKey: ReadonlyMap<number, readonly MatchRange[]>;
+  readonly currentMatchKey: number | null;
+}
+
+/** Searches the items' text in displayed order, without their stored prefixes. */
+export function useChecklistMatches(items: Checklist, findProps: FindProps): ChecklistMatches {
+  const isOpen = findProps.findQuery !== null;
+  const text = useMemo(
+    () => (isOpen ? items.map((item) => item.text).join('\n') : ''),
+    [isOpen, items],
+  );
+  const findState = useFindInNote(text, findProps);
+  const { matchRanges } = findState;
+
+  const matches = useMemo(() => {
+    const matchRangesByKey = new Map<number, MatchRange[]>();
+    let currentMatchKey: number | null = null;
+    let startIndex = 0;
+    let matchIndex = 0;
+    for (const item of matchRanges.length > 0 ? items : []) {
+      const endIndex = startIndex + item.text.length;
+      const firstMatchIndex = matchIndex;
+      while ((matchRanges[matchIndex]?.startIndex ?? Infinity) < endIndex) matchIndex += 1;
+      const itemRanges = clipRanges(matchRanges.slice(firstMatchIndex, matchIndex), {
+        startIndex,
+        endIndex,
+      });
+      if (itemRanges.length > 0) matchRangesByKey.set(item.key, itemRanges);
+      if (itemRanges.some((range) => range.isCurrent)) currentMatchKey = item.key;
+      startIndex = endIndex + 1;
+    }
+    return { matchRangesByKey, currentMatchKey };
+  }, [items, matchRanges]);
+
+  return { findState, ...matches };
+}
