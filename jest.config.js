@@ -6,6 +6,8 @@ const ES_MODULE_PACKAGES = [
   '@?expo',
   'lucide',
   'uuid',
+  'yaml',
+  'reanimated-color-picker',
   'htmlparser2',
   'entities',
   'dom(handler|utils|elementtype|-serializer)',
@@ -27,6 +29,7 @@ function createPlatformProject(platform) {
   return createProject(platform, platform, {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/{device,widget}/**/*.test.ts'],

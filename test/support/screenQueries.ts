@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+
+function getLabels(elements) {
+  return elements.map((element) => element.props.accessibilityLabel);
+}
+
+export function getCardTitles() {
+  return getLabels(screen.queryAllByHintText(/^(Note|Folder)\./));
+}
+
+export function getCheckboxLabels() {
+  return getLabels(screen.queryAllByRole('checkbox'));
+}
