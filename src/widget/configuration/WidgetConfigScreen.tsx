@@ -1,0 +1,21 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { LoadingScreen } from '../../providers/LoadingScreen';
+import type { StoredWidgetConfig, WidgetConfigStore } from '../../stores/createWidgetConfigStore';
+import { WidgetConfigForm, type WidgetConfigFormProps } from './WidgetConfigForm';
+
+interface WidgetConfigScreenProps extends Omit<WidgetConfigFormProps, 'storedConfig'> {
+  readConfig: WidgetConfigStore['readConfig'];
+}
+
+export function WidgetConfigScreen({
+  readConfig,
+  ...formProps
+}: WidgetConfigScreenProps): ReactElement {
+  const { widgetId } = formProps;
+  const [storedConfig, setStoredConfig] = useState<StoredWidgetConfig | null>(null);
+
+  useEffect(() => void readConfig(widgetId).then(setStoredConfig), [readConfig, widgetId]);
+
+  if (storedConfig === null) return <LoadingScreen />;
+  return <WidgetConfigForm storedConfig={storedConfig} {...formProps} />;
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { FlexWidget } from 'react-native-android-widget';
+import { SPACING_SCALE } from '../../theme/layoutTokens';
+import type { CardContent } from '../WidgetContent';
+import { getWidgetFontScale, type WidgetSize } from '../widgetLayout';
+import { CardIcon } from './CardIcon';
+import { WidgetProgressBar } from './WidgetProgressBar';
+import { WIDGET_STYLES } from './widgetStyles';
+import { WidgetText } from './WidgetText';
+
+const MIN_HEIGHT_WITH_TWO_TITLE_LINES = 152;
+
+interface VerticalCardProps {
+  content: CardContent;
+  size: WidgetSize;
+}
+
+export function VerticalCard({ content, size }: VerticalCardProps): ReactElement {
+  const { title, details, progress, colors } = content;
+  const isAction = content.type === 'action';
+  const canWrapTitle =
+    size.height >= MIN_HEIGHT_WITH_TWO_TITLE_LINES * Math.max(1, getWidgetFontScale());
+  return (
+    <FlexWidget
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        padding: 14,
+        ...(isAction && WIDGET_STYLES.centered),
+      }}
+    >
+      <CardIcon content={content} size={isAction ? 54 : 40} />
+      <FlexWidget style={isAction ? { height: SPACING_SCALE.sm } : WIDGET_STYLES.remainingHeight} />
+      <WidgetText
+        variant="title"
+        text={title}
+        colors={colors}
+        maxLines={canWrapTitle ? 2 : 1}
+        isCentered={isAction}
+      />
+      {details !== undefined && (
+        <WidgetText
+          variant="details"
+          text={details}
+          colors={colors}
+          maxLines={isAction || progress ? 1 : 2}
+        />
+      )}
+      {progress && <WidgetProgressBar progress={progress} colors={colors} />}
+    </FlexWidget>
+  );
+}
