@@ -8,7 +8,7 @@ const PRODUCTION_PREVIEW = {
 };
 
 // Set PREVIEW_URL to test a running `npm run dev` instead of a new production build.
-const { PREVIEW_URL } = process.env;
+const { PREVIEW_URL } = process.env as Partial<Record<string, string>>;
 
 export default defineConfig({
   testDir: 'e2e',

@@ -5,12 +5,12 @@ import type { LaunchOptions } from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const { PATH = '', CHROMIUM_PATH } = process.env as Partial<Record<string, string>>;
+  const directories = PATH.split(path.delimiter);
   const candidatePaths = directories.flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
   );
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
+  const executablePath = CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
   if (executablePath === undefined)
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   return executablePath;

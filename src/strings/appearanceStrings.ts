@@ -38,7 +38,7 @@ export const PICTURE_STRINGS = {
   gallery: 'Gallery',
   camera: 'Camera',
   searchIcons: 'Search icons',
-  removeIcon: 'Remove icon',
+  noIcon: 'No icon',
   removePicture: 'Remove picture',
   removeQuestion: 'Remove this picture?',
   remove: 'Remove',

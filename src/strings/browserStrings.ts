@@ -22,5 +22,5 @@ export const BROWSER_STRINGS = {
     count === 0 ? 'Select items' : `${formatNumber(count)} selected`,
   formatExpand: (title: string): string => `Expand ${title}`,
   formatCollapse: (title: string): string => `Collapse ${title}`,
-  formatDepth: (depth: number): string => `Level ${formatNumber(depth)}`,
+  formatDepth: (depth: number): string => `Depth ${formatNumber(depth)}`,
 } as const;

@@ -59,12 +59,15 @@ function computeNoteTokens(noteColors: NoteColors, themeScheme: ColorScheme): Co
   const baseTokens = COLOR_TOKENS[getContrastingScheme(DEFAULT_TEXT, background)];
   if (background === baseTokens.surface) return { ...baseTokens, label };
 
-  function ensureContrast(color: string, minContrast: number): string {
-    return getContrastRatio(color, background) >= minContrast ? color : baseTokens.label;
+  function findReadableColor(candidates: readonly string[], minContrast: number): string {
+    return (
+      candidates.find((color) => getContrastRatio(color, background) >= minContrast) ??
+      baseTokens.label
+    );
   }
 
-  const fadedLabel = colord(baseTokens.label).mix(background, SECONDARY_LABEL_FADE).toHex();
-  const secondaryLabel = ensureContrast(fadedLabel, MIN_TEXT_CONTRAST);
+  const fadedLabel = colord(label).mix(background, SECONDARY_LABEL_FADE).toHex();
+  const secondaryLabel = findReadableColor([fadedLabel, label], MIN_TEXT_CONTRAST);
   return {
     ...baseTokens,
     screenBackground: background,
@@ -73,8 +76,8 @@ function computeNoteTokens(noteColors: NoteColors, themeScheme: ColorScheme): Co
     secondaryLabel,
     decoration: secondaryLabel,
     separator: colord(background).mix(baseTokens.label, 0.12).toHex(),
-    tint: ensureContrast(baseTokens.tint, MIN_ICON_CONTRAST),
-    linkLabel: ensureContrast(baseTokens.linkLabel, MIN_TEXT_CONTRAST),
+    tint: findReadableColor([baseTokens.tint], MIN_ICON_CONTRAST),
+    linkLabel: findReadableColor([baseTokens.linkLabel], MIN_TEXT_CONTRAST),
   };
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLOR_STRINGS } from '../../strings/appearanceStrings';
 import { HUE_NAMES, HUES, type Hue } from '../../theme/hues';
+import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '../../theme/layoutTokens';
 import { AppText } from '../text/AppText';
 import { ColorSwatch, SWATCH_SIZE } from './ColorSwatch';
 import { CustomColorPicker } from './CustomColorPicker';
@@ -43,42 +44,43 @@ export function ColorPalette({
   onPickerOpenChange,
   onChange,
 }: ColorPaletteProps): ReactElement {
+  const windowWidth = useWindowDimensions().width;
+
   function selectPreset(preset: ColorPreset): void {
     onPickerOpenChange(false);
     onChange(preset.value);
   }
 
+  const swatchCount = presets.length + 1;
+  const fitsOneRow = swatchCount * MIN_TOUCH_SIZE <= windowWidth - 2 * PAGE_MARGIN;
+  const columnCount = fitsOneRow ? swatchCount : Math.ceil(swatchCount / 2);
+
   return (
     <View>
-      <View role="radiogroup" aria-label={label} style={styles.row}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.presets}
-        >
-          {presets.map((preset) => (
-            <ColorSwatch
-              key={preset.value}
-              label={`${label}: ${preset.name}`}
-              fillColor={preset.fillColor}
-              isSelected={preset.value === value}
-              onPress={() => selectPreset(preset)}
-            >
-              {preset.letterColor !== undefined && (
-                <AppText
-                  variant="emphasis"
-                  allowFontScaling={false}
-                  style={{ color: preset.letterColor }}
-                >
-                  A
-                </AppText>
-              )}
-            </ColorSwatch>
-          ))}
-        </ScrollView>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {presets.map((preset) => (
+          <ColorSwatch
+            key={preset.value}
+            label={`${label}: ${preset.name}`}
+            columnCount={columnCount}
+            fillColor={preset.fillColor}
+            isSelected={preset.value === value}
+            onPress={() => selectPreset(preset)}
+          >
+            {preset.letterColor !== undefined && (
+              <AppText
+                variant="emphasis"
+                allowFontScaling={false}
+                style={{ color: preset.letterColor }}
+              >
+                A
+              </AppText>
+            )}
+          </ColorSwatch>
+        ))}
         <ColorSwatch
           label={`${label}: ${COLOR_STRINGS.custom}`}
+          columnCount={columnCount}
           isSelected={!presets.some((preset) => preset.value === value)}
           onPress={() => onPickerOpenChange(!isPickerOpen)}
         >
@@ -91,6 +93,5 @@ export function ColorPalette({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
-  presets: { gap: 3 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -8,6 +8,7 @@ export const SWATCH_SIZE = 36;
 
 interface ColorSwatchProps {
   label: string;
+  columnCount: number;
   fillColor?: string;
   isSelected: boolean;
   onPress: () => void;
@@ -16,6 +17,7 @@ interface ColorSwatchProps {
 
 export function ColorSwatch({
   label,
+  columnCount,
   fillColor,
   isSelected,
   onPress,
@@ -27,18 +29,22 @@ export function ColorSwatch({
       role="radio"
       label={label}
       aria-checked={isSelected}
-      style={[styles.ring, { borderColor: isSelected ? colors.tint : 'transparent' }]}
+      style={{ width: `${100 / columnCount}%` }}
       onPress={onPress}
     >
-      <View style={[styles.swatch, { backgroundColor: fillColor, borderColor: colors.separator }]}>
-        {children}
+      <View style={[styles.ring, { borderColor: isSelected ? colors.tint : 'transparent' }]}>
+        <View
+          style={[styles.swatch, { backgroundColor: fillColor, borderColor: colors.separator }]}
+        >
+          {children}
+        </View>
       </View>
     </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', borderWidth: 2, borderRadius: CORNER_RADII.pill },
+  ring: { alignSelf: 'center', padding: 2, borderWidth: 2, borderRadius: CORNER_RADII.pill },
   swatch: {
     width: SWATCH_SIZE,
     height: SWATCH_SIZE,

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { CORNER_RADII, ICON_SIZES, MIN_TOUCH_SIZE, SPACING_SCALE } from '../../theme/layoutTokens';
+import { AppText } from '../text/AppText';
 import { AppTextInput, type AppTextInputProps } from '../text/AppTextInput';
 import { ErrorText } from '../text/ErrorText';
 
@@ -12,6 +13,8 @@ export interface TextFieldProps extends AppTextInputProps {
   errorMessage?: string | null;
   /** For a field inside a dialog or a sheet, whose background is the surface colour already. */
   isOnSurface?: boolean;
+  /** Shows the label above the field, instead of as its placeholder. */
+  hasVisibleLabel?: boolean;
 }
 
 export function TextField({
@@ -19,12 +22,18 @@ export function TextField({
   accessory,
   errorMessage,
   isOnSurface = false,
+  hasVisibleLabel = false,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColorTokens();
   const backgroundColor = isOnSurface ? colors.controlFill : colors.surface;
   return (
     <View style={styles.container}>
+      {hasVisibleLabel && (
+        <AppText aria-hidden variant="footnote" tone="secondaryLabel">
+          {inputProps.label}
+        </AppText>
+      )}
       <View
         style={[
           styles.field,
@@ -33,7 +42,11 @@ export function TextField({
         ]}
       >
         {Icon && <Icon size={ICON_SIZES.field} color={colors.secondaryLabel} />}
-        <AppTextInput style={styles.input} {...inputProps} />
+        <AppTextInput
+          placeholder={hasVisibleLabel ? '' : inputProps.label}
+          style={styles.input}
+          {...inputProps}
+        />
         {accessory}
       </View>
       {/* A read-only field's message is a countdown, which would be announced every second. */}

@@ -42,6 +42,9 @@ export function KeywordEditor({ nodeIds }: KeywordEditorProps): ReactElement {
     )
     .slice(0, MAX_SUGGESTION_COUNT);
 
+  // Matching suggestions must stay visible above the keyboard.
+  const showsOnlySuggestions = typedName !== '' && suggestions.length > 0;
+
   function addKeyword(name: string): void {
     applyChange(planKeywordAddition(notebook, nodeIds, name));
     setInput('');
@@ -80,7 +83,7 @@ export function KeywordEditor({ nodeIds }: KeywordEditorProps): ReactElement {
         onChangeText={setInput}
         onSubmitEditing={addTypedKeyword}
       />
-      {commonKeywords.length > 0 && (
+      {commonKeywords.length > 0 && !showsOnlySuggestions && (
         <View style={CHIP_GROUP_STYLE}>
           {commonKeywords.map((keyword) => (
             <Chip

@@ -46,6 +46,7 @@ export function KeywordBadges({ nodeId }: KeywordBadgesProps): ReactElement | nu
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.xs, marginTop: 6 },
   badge: {
+    maxWidth: '45%',
     flexShrink: 1,
     paddingHorizontal: 7,
     paddingVertical: 2,

@@ -57,6 +57,7 @@ export function PasswordForm({ mode, onSaved }: PasswordFormProps): ReactElement
           {mode !== 'set' && (
             <PasswordField
               isOnSurface
+              hasVisibleLabel
               autoFocus
               label={PASSWORD_STRINGS.currentPassword}
               onSubmitEditing={
@@ -70,6 +71,7 @@ export function PasswordForm({ mode, onSaved }: PasswordFormProps): ReactElement
               <PasswordField
                 ref={newPasswordRef}
                 isOnSurface
+                hasVisibleLabel
                 label={PASSWORD_STRINGS.newPassword}
                 value={newPassword}
                 errorMessage={failure === 'tooShort' ? PASSWORD_STRINGS.tooShort : null}
@@ -80,6 +82,7 @@ export function PasswordForm({ mode, onSaved }: PasswordFormProps): ReactElement
               <PasswordField
                 ref={repeatedPasswordRef}
                 isOnSurface
+                hasVisibleLabel
                 label={PASSWORD_STRINGS.repeatPassword}
                 value={repeatedPassword}
                 errorMessage={failure === 'mismatch' ? PASSWORD_STRINGS.mismatch : null}

@@ -15,7 +15,12 @@ import type { AppScreenProps } from '../AppRouteParams';
 import { IconGrid } from './IconGrid';
 import { PictureControls } from './PictureControls';
 
-const ICON_COLOR_PRESETS = createHuePresets(({ accent }) => ({ value: accent, fillColor: accent }));
+// With the custom swatch, this many fill one row of a phone.
+const PRESET_COUNT = 7;
+const ICON_COLOR_PRESETS = createHuePresets(({ accent }) => ({
+  value: accent,
+  fillColor: accent,
+})).slice(0, PRESET_COUNT);
 
 export function IconPickerScreen({
   route,
@@ -35,9 +40,9 @@ export function IconPickerScreen({
     navigation.goBack();
   }
 
-  function removeIcon(): void {
-    updateNode(nodeId, { iconId: null, iconColor: null });
-    navigation.goBack();
+  function clearIcon(): void {
+    setIconId(null);
+    setChosenColor(null);
   }
 
   return (
@@ -55,18 +60,22 @@ export function IconPickerScreen({
         header={
           <View style={styles.header}>
             <PictureControls nodeId={nodeId} />
-            {node?.iconId && node.imagePath === null ? (
-              <ActionButton
-                appearance="plain"
-                label={PICTURE_STRINGS.removeIcon}
-                onPress={removeIcon}
-              />
-            ) : null}
-            <SearchField
-              label={PICTURE_STRINGS.searchIcons}
-              value={query}
-              onChangeText={setQuery}
-            />
+            <View style={styles.searchRow}>
+              <View style={styles.searchField}>
+                <SearchField
+                  label={PICTURE_STRINGS.searchIcons}
+                  value={query}
+                  onChangeText={setQuery}
+                />
+              </View>
+              {iconId !== null && (
+                <ActionButton
+                  appearance="plain"
+                  label={PICTURE_STRINGS.noIcon}
+                  onPress={clearIcon}
+                />
+              )}
+            </View>
             <ColorPalette
               label={COLOR_STRINGS.icon}
               presets={ICON_COLOR_PRESETS}
@@ -83,5 +92,7 @@ export function IconPickerScreen({
 }
 
 const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  searchField: { flex: 1, minWidth: '60%' },
   header: { gap: SPACING_SCALE.md, paddingTop: SPACING_SCALE.sm },
 });

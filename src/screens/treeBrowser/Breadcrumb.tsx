@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { TouchTarget } from '../../components/controls/TouchTarget';
 import { AppText } from '../../components/text/AppText';
@@ -15,7 +15,7 @@ import type { AppNavigation } from '../AppRouteParams';
 import { useFolderNavigation } from '../useFolderNavigation';
 
 // The levels above these are reached through "…", which opens the outline.
-const MAX_FOLDER_COUNT = 4;
+const MAX_FOLDER_COUNT = 3;
 
 interface BreadcrumbProps {
   folderId: FolderId;
@@ -24,7 +24,6 @@ interface BreadcrumbProps {
 export function Breadcrumb({ folderId }: BreadcrumbProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const jumpToFolder = useFolderNavigation();
-  const scrollViewRef = useRef<ScrollView>(null);
   const folders = useTreeStore(
     useShallow(({ notebook }) => getPathNodes(notebook.tree, folderId, MAX_FOLDER_COUNT)),
   );
@@ -34,7 +33,12 @@ export function Breadcrumb({ folderId }: BreadcrumbProps): ReactElement {
   function renderLink(key: string, text: string, onPress: () => void, label = text): ReactElement {
     return (
       <Fragment key={key}>
-        <TouchTarget role="link" label={label} style={styles.link} onPress={onPress}>
+        <TouchTarget
+          role="link"
+          label={label}
+          style={[styles.link, key !== 'root' && styles.shrinkable]}
+          onPress={onPress}
+        >
           <AppText variant="heading" tone="linkLabel" numberOfLines={1}>
             {text}
           </AppText>
@@ -47,15 +51,7 @@ export function Breadcrumb({ folderId }: BreadcrumbProps): ReactElement {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="navigation"
-      aria-label={BROWSER_STRINGS.breadcrumb}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.content}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-    >
+    <View role="navigation" aria-label={BROWSER_STRINGS.breadcrumb} style={styles.breadcrumb}>
       {currentFolder && renderLink('root', COMMON_STRINGS.root, () => jumpToFolder(null))}
       {isShortened &&
         renderLink(
@@ -69,22 +65,21 @@ export function Breadcrumb({ folderId }: BreadcrumbProps): ReactElement {
         .map((folder) =>
           renderLink(folder.id, formatNodeTitle(folder), () => jumpToFolder(folder.id)),
         )}
-      <AppText variant="heading" numberOfLines={1} style={styles.currentFolder}>
+      <AppText variant="heading" numberOfLines={1} style={styles.shrinkable}>
         {currentFolder ? formatNodeTitle(currentFolder) : COMMON_STRINGS.root}
       </AppText>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
+  breadcrumb: { flexDirection: 'row', minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
   // The touch area extends under the separators, which keeps the visible spacing even.
   link: {
-    maxWidth: 160,
     marginHorizontal: -SPACING_SCALE.sm,
     paddingHorizontal: SPACING_SCALE.sm,
     alignItems: 'center',
   },
-  separator: { paddingHorizontal: 3, pointerEvents: 'none' },
-  currentFolder: { maxWidth: 160 },
+  separator: { flexShrink: 0, paddingHorizontal: 3, pointerEvents: 'none' },
+  shrinkable: { flexShrink: 1 },
 });

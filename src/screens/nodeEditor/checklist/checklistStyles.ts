@@ -20,5 +20,5 @@ export const CHECKLIST_STYLES = StyleSheet.create({
     alignItems: 'center',
     paddingStart: EDITOR_MARGIN,
   },
-  text: { flex: 1, minHeight: ROW_HEIGHT, paddingVertical: 10.5 },
+  text: { flex: 1, minHeight: ROW_HEIGHT, paddingVertical: 10.5, paddingEnd: SPACING_SCALE.md },
 });
