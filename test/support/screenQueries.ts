@@ -11,3 +11,11 @@ export function getCardTitles() {
 export function getCheckboxLabels() {
   return getLabels(screen.queryAllByRole('checkbox'));
 }
+
+export function isLockScreenShown() {
+  return screen.queryByText('Fernfold is locked') !== null;
+}
+
+export function countHostElements(type) {
+  return screen.root.findAll((element) => element.type === type).length;
+}

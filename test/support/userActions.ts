@@ -57,3 +57,8 @@ export async function createFolder(title) {
   await enterText('Folder name', title);
   await pressButtons('Create');
 }
+
+export async function setCursorIndex(label, index) {
+  const nativeEvent = { selection: { start: index, end: index } };
+  await runEvent(() => fireEvent(screen.getByLabelText(label), 'selectionChange', { nativeEvent }));
+}

@@ -1,0 +1,61 @@
+import { NodeCard } from '../../src/components/nodes/NodeCard';
+import { LinkedText } from '../../src/screens/nodeEditor/LinkedText';
+import { renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButtons,
+  pressControl,
+  selectMenuItem,
+} from '../support/userActions';
+
+jest.mock('../../src/components/nodes/NodeCard', () => ({
+  NodeCard: jest.fn(jest.requireActual('../../src/components/nodes/NodeCard').NodeCard),
+}));
+jest.mock('../../src/screens/nodeEditor/LinkedText', () => ({
+  LinkedText: jest.fn(jest.requireActual('../../src/screens/nodeEditor/LinkedText').LinkedText),
+}));
+
+const NOTES = [
+  { title: 'Trip' },
+  { title: 'Groceries', isList: true, body: 'milk\neggs\ntea' },
+  { title: 'Work', children: [] },
+];
+
+function getRenderedCardIds() {
+  return NodeCard.mock.calls.map(([props]) => props.node.id);
+}
+
+beforeEach(() => renderApp({ notes: NOTES }));
+
+test.each([
+  ['a keystroke', 0, []],
+  ['an autosave', 1000, ['Trip']],
+])('%s (after %i ms) re-renders the cards %j', async (_name, delayMs, expectedIds) => {
+  await pressButtons('Trip', 'Edit');
+  NodeCard.mockClear();
+
+  await enterText('Note text', 'a');
+  await advanceTime(delayMs);
+
+  expect(getRenderedCardIds()).toEqual(expectedIds);
+});
+
+test('selecting a card re-renders only that card', async () => {
+  await selectMenuItem('More options', 'Select');
+  NodeCard.mockClear();
+
+  await pressControl('checkbox', 'Work');
+
+  expect(getRenderedCardIds()).toEqual(['Work']);
+});
+
+test('a tick re-renders one row', async () => {
+  await pressButtons('Groceries');
+  LinkedText.mockClear();
+
+  await pressControl('checkbox', 'eggs');
+  await advanceTime(1000);
+
+  expect(LinkedText.mock.calls.map(([props]) => props.text)).toEqual(['eggs']);
+});
