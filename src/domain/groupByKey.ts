@@ -1,13 +1,10 @@
+import { appendToGroup } from './appendToGroup';
+
 export function groupByKey<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group === undefined) groups.set(key, [item]);
-    else group.push(item);
-  }
+  for (const item of items) appendToGroup(groups, getKey(item), item);
   return groups;
 }

@@ -2,20 +2,27 @@ import type { Notebook, NotebookChange } from './notebook';
 import { forEachInSlices, type TimeSlicer } from './timeSlicer';
 import type { TreeNode } from './treeNode';
 
-/** The images of deleted branches count as referenced, because those nodes can be restored. */
-export async function collectImagePaths(
-  notebook: Notebook,
+export async function collectNodeImagePaths(
+  nodes: Iterable<TreeNode>,
   slicer: TimeSlicer,
 ): Promise<Set<string>> {
   const imagePaths = new Set<string>();
-  function addImagePath({ imagePath }: TreeNode): void {
+  await forEachInSlices(nodes, slicer, ({ imagePath }) => {
     if (imagePath !== null) imagePaths.add(imagePath);
-  }
-  await forEachInSlices(notebook.tree.nodesById.values(), slicer, addImagePath);
-  for (const branch of notebook.deletedBranchesById.values()) {
-    await forEachInSlices(branch.entries, slicer, (entry) => addImagePath(entry.node));
-  }
+  });
   return imagePaths;
+}
+
+function* iterateStoredNodes(notebook: Notebook): Generator<TreeNode> {
+  yield* notebook.tree.nodesById.values();
+  for (const branch of notebook.deletedBranchesById.values()) {
+    for (const entry of branch.entries) yield entry.node;
+  }
+}
+
+/** The images of deleted branches count as referenced, because those nodes can be restored. */
+export function collectImagePaths(notebook: Notebook, slicer: TimeSlicer): Promise<Set<string>> {
+  return collectNodeImagePaths(iterateStoredNodes(notebook), slicer);
 }
 
 /** The images that lose a reference through a change that is about to be applied. */

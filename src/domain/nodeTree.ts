@@ -16,7 +16,7 @@ export interface NodeTree {
 const NO_CHILD_IDS: readonly string[] = [];
 
 // A restored node can share its position with a sibling; the id keeps that order stable.
-function compareByPosition(left: TreeNode, right: TreeNode): number {
+export function compareByPosition(left: TreeNode, right: TreeNode): number {
   return left.position - right.position || compareByCodeUnit(left.id, right.id);
 }
 

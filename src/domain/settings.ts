@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CHILD_SORTS, DEFAULT_BG_COLOR, DEFAULT_TEXT_COLOR } from './treeNode';
+import { CHILD_SORTS, DEFAULT_BG_COLOR, DEFAULT_TEXT_COLOR, HEX_COLOR_PATTERN } from './treeNode';
 
 export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
 export const SHARE_SEPARATORS = ['blankLine', 'dashes'] as const;
@@ -7,7 +7,7 @@ export const FONT_SIZES = [14, 16, 18, 20, 24] as const;
 export const DEFAULT_FONT_SIZE = 16;
 export const MAX_BACKUPS_KEPT = 20;
 
-const hexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/i);
+const hexColorSchema = z.string().regex(HEX_COLOR_PATTERN);
 
 const shareOptionsSchema = z.object({
   includeSubnotes: z.boolean().default(true),

@@ -1,17 +1,25 @@
-import { alignToCodePoint } from './textRange';
+import { truncateText } from './textRange';
 import { MAX_BODY_LENGTH } from './treeNode';
 
-/** Splits text into parts within the body limit, after a line break where possible. Nothing is dropped. */
+/** Ends after a line break, or else a space, when one lies in the second half of the part. */
+export function takeTextPart(text: string, startIndex: number, maxLength: number): string {
+  if (text.length - startIndex <= maxLength) return text.slice(startIndex);
+  const part = truncateText(text.slice(startIndex, startIndex + maxLength + 1), maxLength);
+  for (const separator of ['\n', ' ']) {
+    const separatorIndex = part.lastIndexOf(separator);
+    if (separatorIndex >= maxLength / 2) return part.slice(0, separatorIndex + 1);
+  }
+  return part;
+}
+
+/** Splits text into parts within the body limit. Nothing is dropped; empty text has no parts. */
 export function splitBody(text: string): string[] {
   const parts: string[] = [];
   let startIndex = 0;
-  while (text.length - startIndex > MAX_BODY_LENGTH) {
-    const lineBreakOffset = text.slice(startIndex, startIndex + MAX_BODY_LENGTH).lastIndexOf('\n');
-    const partLength =
-      lineBreakOffset > MAX_BODY_LENGTH / 2 ? lineBreakOffset + 1 : MAX_BODY_LENGTH - 1;
-    const endIndex = alignToCodePoint(text, startIndex + partLength);
-    parts.push(text.slice(startIndex, endIndex));
-    startIndex = endIndex;
+  while (startIndex < text.length) {
+    const part = takeTextPart(text, startIndex, MAX_BODY_LENGTH);
+    parts.push(part);
+    startIndex += part.length;
   }
-  return [...parts, text.slice(startIndex)];
+  return parts;
 }

@@ -13,8 +13,10 @@ export function alignToCodePoint(text: string, index: number): number {
   return isLowSurrogate ? index + 1 : index;
 }
 
-export function truncateText(text: string, approximateLength: number): string {
-  return text.slice(0, alignToCodePoint(text, approximateLength));
+/** Cuts to at most maxLength UTF-16 code units, never inside a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  const splitsPair = alignToCodePoint(text, maxLength) > maxLength;
+  return text.slice(0, splitsPair ? maxLength - 1 : maxLength);
 }
 
 /** The parts of the ranges that lie inside the window, relative to its start. */

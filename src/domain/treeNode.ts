@@ -4,6 +4,7 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_BODY_LENGTH = 100_000;
 export const DEFAULT_TEXT_COLOR = '#000000';
 export const DEFAULT_BG_COLOR = '#FFFFFF';
+export const HEX_COLOR_PATTERN = /^#[0-9A-F]{6}$/i;
 
 export const NODE_KINDS = ['note', 'folder'] as const;
 export const LIST_SORTS = ['manual', 'alpha', 'uncheckedFirst'] as const;

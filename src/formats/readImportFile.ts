@@ -1,9 +1,9 @@
+import { throttleProgress } from '../domain/throttleProgress';
 import { IMPORT_REJECTIONS } from '../strings/formatStrings';
 import { BYTES_PER_GB, MAX_FILE_BYTES } from './importLimits';
 import { ImportRejectedError, type ImportedNotebook, type ImportRequest } from './importTypes';
 import type { ImportContext } from './readerTypes';
 import { selectReader } from './selectReader';
-import { throttleProgress } from './throttleProgress';
 import { validateNotebook } from './validation/validateNotebook';
 import { WarningLog } from './WarningLog';
 

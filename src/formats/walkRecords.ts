@@ -1,11 +1,11 @@
-import { compareByCodeUnit } from '../domain/compareText';
+import { appendToGroup } from '../domain/appendToGroup';
+import { compareByPosition } from '../domain/nodeTree';
 import type { NotebookRecords } from '../domain/notebookRecords';
 import { sortInSlices } from '../domain/sortInSlices';
+import { throttleProgress } from '../domain/throttleProgress';
 import { forEachInSlices, type TimeSlicer } from '../domain/timeSlicer';
 import type { FolderId, TreeNode } from '../domain/treeNode';
-import { appendToGroup } from './appendToGroup';
 import type { ExportRequest } from './exportTypes';
-import { throttleProgress } from './throttleProgress';
 
 export interface VisitedNode {
   readonly node: TreeNode;
@@ -14,10 +14,6 @@ export interface VisitedNode {
   readonly siblingIndex: number;
   readonly hasChildren: boolean;
   readonly keywordNames: readonly string[];
-}
-
-function comparePositions(first: TreeNode, second: TreeNode): number {
-  return first.position - second.position || compareByCodeUnit(first.id, second.id);
 }
 
 async function indexKeywordNames(
@@ -47,7 +43,10 @@ export async function walkRecords(
   const levels: { siblings: TreeNode[]; nextIndex: number }[] = [];
   async function pushLevel(parentId: FolderId): Promise<void> {
     const children = childrenByParentId.get(parentId) ?? [];
-    levels.push({ siblings: await sortInSlices(children, comparePositions, slicer), nextIndex: 0 });
+    levels.push({
+      siblings: await sortInSlices(children, compareByPosition, slicer),
+      nextIndex: 0,
+    });
   }
 
   const reportProgress = throttleProgress(onProgress);

@@ -88,8 +88,7 @@ export function createIncomingShareStore({
     controls: OperationControls,
   ): Promise<true> {
     const photoNotes = await preparePhotoNotes(share, controls);
-    const textNotes =
-      share.texts.length === 0 ? [] : splitBody(share.texts.join('\n')).map((body) => ({ body }));
+    const textNotes = splitBody(share.texts.join('\n')).map((body) => ({ body }));
     for (const fields of photoNotes.concat(textNotes)) tree.getState().createNode(folderId, fields);
     reportResult(
       photoNotes.length + textNotes.length,

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { throttleProgress } from '../domain/throttleProgress';
 import {
   OperationCancelledError,
   type ProgressListener,
@@ -66,7 +67,7 @@ export function createOperationStore(
       : labels.failureMessage;
   }
 
-  return createStore((set, get) => ({
+  return createStore((set) => ({
     operation: null,
     runOperation: (labels, task) =>
       enqueueTask(async () => {
@@ -80,11 +81,9 @@ export function createOperationStore(
         try {
           return await task({
             slicer: createTimeSlicer(services.appLifecycle, abortController.signal),
-            onProgress: (fraction) => {
-              const percent = Math.floor(fraction * 100);
-              if (percent !== get().operation?.percent)
-                set({ operation: { ...operation, percent } });
-            },
+            onProgress: throttleProgress((fraction) =>
+              set({ operation: { ...operation, percent: Math.floor(fraction * 100) } }),
+            ),
           });
         } catch (error) {
           if (!(error instanceof OperationCancelledError))

@@ -1,5 +1,6 @@
+import { collectNodeImagePaths } from '../domain/imageReferences';
 import type { NotebookRecords } from '../domain/notebookRecords';
-import { forEachInSlices, mapInSlices } from '../domain/timeSlicer';
+import { mapInSlices } from '../domain/timeSlicer';
 import type { OperationControls } from './createOperationStore';
 
 /** Calls storeImage once for each distinct imagePath, and points the nodes at its result. */
@@ -8,11 +9,7 @@ export async function replaceImagePaths(
   { slicer, onProgress }: OperationControls,
   storeImage: (imagePath: string) => Promise<string | null>,
 ): Promise<NotebookRecords> {
-  const oldPaths = new Set<string>();
-  await forEachInSlices(records.nodes, slicer, ({ imagePath }) => {
-    if (imagePath !== null) oldPaths.add(imagePath);
-  });
-
+  const oldPaths = await collectNodeImagePaths(records.nodes, slicer);
   const newPathsByOldPath = new Map<string, string | null>();
   for (const oldPath of oldPaths) {
     newPathsByOldPath.set(oldPath, await storeImage(oldPath));

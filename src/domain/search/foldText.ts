@@ -33,6 +33,10 @@ export function parseSearchTerms(query: string): string[] {
   return [...new Set(foldText(query).split(/\s+/))].filter((term) => term !== '');
 }
 
+// It runs once for each node, so it uses an indexed loop, which allocates no iterator or closure.
 export function includesAllTerms(foldedText: string, terms: readonly string[]): boolean {
-  return terms.every((term) => foldedText.includes(term));
+  for (let index = 0; index < terms.length; index += 1) {
+    if (!foldedText.includes(terms[index] as string)) return false;
+  }
+  return true;
 }

@@ -1,5 +1,6 @@
 import type { Notebook } from '../notebook';
 import type { TimeSlicer } from '../timeSlicer';
+import { includesAllTerms } from './foldText';
 import { createFilterPredicate, type SearchFilters } from './searchFilters';
 import { getFoldedBody, type SearchEntry, type SearchIndex } from './searchIndex';
 
@@ -18,12 +19,8 @@ export interface SearchRequest {
   readonly onFirstPage: (results: readonly SearchEntry[]) => void;
 }
 
-// These two run once for each node, so they use indexed loops, which allocate no iterator.
 export function isTitleMatch(entry: SearchEntry, terms: readonly string[]): boolean {
-  for (let index = 0; index < terms.length; index += 1) {
-    if (!entry.foldedTitle.includes(terms[index] as string)) return false;
-  }
-  return true;
+  return includesAllTerms(entry.foldedTitle, terms);
 }
 
 function isBodyMatch(entry: SearchEntry, terms: readonly string[]): boolean {

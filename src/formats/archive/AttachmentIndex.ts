@@ -1,6 +1,6 @@
+import { appendToGroup } from '../../domain/appendToGroup';
 import { forEachInSlices } from '../../domain/timeSlicer';
 import type { ImportWarningKind } from '../../strings/formatStrings';
-import { appendToGroup } from '../appendToGroup';
 import type { ImportContext } from '../readerTypes';
 import { getDirectoryPath, getFileName, joinPath, normalizePath } from './entryPath';
 

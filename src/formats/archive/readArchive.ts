@@ -1,4 +1,4 @@
-import { buildNotebook } from '../drafts/buildNotebook';
+import { buildParsedNotebook } from '../drafts/buildParsedNotebook';
 import { createKeepDrafts } from '../keep/createKeepDrafts';
 import { indexTakeout } from '../keep/indexTakeout';
 import { createMarkdownDrafts } from '../markdown/createMarkdownDrafts';
@@ -25,5 +25,5 @@ export async function readArchive(
   );
   await attachments.reportSkippedFiles(takeout.isRedundantHtml);
   const format = keepFiles.length > 0 ? 'keep' : 'markdown';
-  return buildNotebook(format, keepDrafts.concat(markdownDrafts), context);
+  return buildParsedNotebook(format, keepDrafts.concat(markdownDrafts), context);
 }

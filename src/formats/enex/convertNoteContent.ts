@@ -1,6 +1,6 @@
+import { appendToGroup } from '../../domain/appendToGroup';
 import { compareByCodeUnit } from '../../domain/compareText';
 import { FORMAT_LABELS } from '../../strings/formatStrings';
-import { appendToGroup } from '../appendToGroup';
 import { HtmlTextConverter, type ElementListener } from '../drafts/HtmlTextConverter';
 import { forEachChunk } from '../io/forEachChunk';
 import { parseTimestamp } from '../parseTimestamp';

@@ -1,5 +1,5 @@
-import { appendToGroup } from '../appendToGroup';
-import { buildNotebook } from '../drafts/buildNotebook';
+import { appendToGroup } from '../../domain/appendToGroup';
+import { buildParsedNotebook } from '../drafts/buildParsedNotebook';
 import { convertTaskList } from '../drafts/convertTaskList';
 import type { NodeDraft } from '../drafts/NodeDraft';
 import { readSourceDate } from '../drafts/readSourceDate';
@@ -89,5 +89,5 @@ export async function readEnex(context: ImportContext): Promise<ParsedNotebook> 
       assertNodeCount(drafts.length);
     },
   });
-  return buildNotebook('enex', drafts, context);
+  return buildParsedNotebook('enex', drafts, context);
 }

@@ -1,6 +1,6 @@
 import { IMPORT_REJECTIONS } from '../../strings/formatStrings';
 import { AttachmentIndex } from '../archive/AttachmentIndex';
-import { buildNotebook } from '../drafts/buildNotebook';
+import { buildParsedNotebook } from '../drafts/buildParsedNotebook';
 import { ImportRejectedError } from '../importTypes';
 import { parseJson } from '../io/parseJson';
 import { readFileText } from '../io/readFileText';
@@ -21,5 +21,5 @@ export async function readKeepNoteFile(context: ImportContext): Promise<ParsedNo
   }
   const files = [{ path: context.fileName, note: result.data }];
   const drafts = await createKeepDrafts(files, new AttachmentIndex(context), context);
-  return buildNotebook('keep', drafts, context);
+  return buildParsedNotebook('keep', drafts, context);
 }

@@ -1,5 +1,5 @@
+import { truncateText } from '../../domain/textRange';
 import { FORMAT_LABELS } from '../../strings/formatStrings';
-import { truncateToLength } from '../truncateToLength';
 
 /** The stem of the file that holds a folder's own fields inside its directory. */
 export const FOLDER_FILE_STEM = '_folder';
@@ -19,10 +19,7 @@ function createSafeStem(title: string): string {
   );
   const safeTitle = characters.join('').replace(/ +/g, ' ').normalize('NFC');
   // A leading dot hides a file, and Windows drops trailing dots and spaces.
-  const stem = truncateToLength(safeTitle.replace(/^[. ]+/, ''), MAX_STEM_LENGTH).replace(
-    /[. ]+$/,
-    '',
-  );
+  const stem = truncateText(safeTitle.replace(/^[. ]+/, ''), MAX_STEM_LENGTH).replace(/[. ]+$/, '');
   if (stem === '') return FORMAT_LABELS.untitled;
   return RESERVED_NAME.test(stem) ? `_${stem}` : stem;
 }

@@ -1,5 +1,5 @@
 import { AttachmentIndex } from '../archive/AttachmentIndex';
-import { buildNotebook } from '../drafts/buildNotebook';
+import { buildParsedNotebook } from '../drafts/buildParsedNotebook';
 import { readFileText } from '../io/readFileText';
 import type { ImportContext, ParsedNotebook } from '../readerTypes';
 import { createTextFileDraft } from './createTextFileDraft';
@@ -8,5 +8,5 @@ import { parseTextFile } from './parseTextFile';
 export async function readMarkdownFile(context: ImportContext): Promise<ParsedNotebook> {
   const file = parseTextFile(context.fileName, await readFileText(context), null);
   const draft = await createTextFileDraft(file, new AttachmentIndex(context), context);
-  return buildNotebook('markdown', [draft], context);
+  return buildParsedNotebook('markdown', [draft], context);
 }

@@ -1,5 +1,5 @@
 import { FORMAT_LABELS, IMPORT_REJECTIONS } from '../../strings/formatStrings';
-import { buildNotebook } from '../drafts/buildNotebook';
+import { buildParsedNotebook } from '../drafts/buildParsedNotebook';
 import type { NodeDraft } from '../drafts/NodeDraft';
 import { readSourceDate } from '../drafts/readSourceDate';
 import { assertNodeCount } from '../importLimits';
@@ -70,5 +70,5 @@ export async function readOpml(context: ImportContext): Promise<ParsedNotebook> 
       throw new ImportRejectedError(IMPORT_REJECTIONS.invalidXml);
     },
   });
-  return buildNotebook('opml', drafts, context);
+  return buildParsedNotebook('opml', drafts, context);
 }

@@ -4,6 +4,7 @@ import {
   CHILD_SORTS,
   DEFAULT_BG_COLOR,
   DEFAULT_TEXT_COLOR,
+  HEX_COLOR_PATTERN,
   LIST_SORTS,
   NODE_KINDS,
 } from '../../domain/treeNode';
@@ -14,10 +15,9 @@ export const EXPORT_VERSION = 1;
 export const RECORD_SECTIONS = ['nodes', 'keywords', 'nodeKeywords'] as const;
 
 const MAX_ID_LENGTH = 128;
-const SIX_DIGIT_HEX_COLOR = /^#[0-9A-F]{6}$/i;
 
 function parseColor(text: string): string | null {
-  if (SIX_DIGIT_HEX_COLOR.test(text)) return text.toUpperCase();
+  if (HEX_COLOR_PATTERN.test(text)) return text.toUpperCase();
   const color = colord(text);
   return color.isValid() ? color.alpha(1).toHex().toUpperCase() : null;
 }

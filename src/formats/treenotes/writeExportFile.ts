@@ -1,11 +1,11 @@
+import { collectNodeImagePaths } from '../../domain/imageReferences';
+import { throttleProgress } from '../../domain/throttleProgress';
 import type { TimeSlicer } from '../../domain/timeSlicer';
 import type { ByteReader } from '../../services/FileStore';
-import { collectNodeImagePaths } from '../collectNodeImagePaths';
 import type { ExportRequest, ExportResult } from '../exportTypes';
 import { decodeLatin1 } from '../io/decodeLatin1';
 import { forEachChunk } from '../io/forEachChunk';
 import { TextWriter } from '../io/TextWriter';
-import { throttleProgress } from '../throttleProgress';
 import { EXPORT_FORMAT, EXPORT_VERSION, RECORD_SECTIONS } from './exportFileSchemas';
 
 /** For progress: writing one photo takes about as long as writing this many records. */

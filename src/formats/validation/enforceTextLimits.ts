@@ -1,33 +1,16 @@
+import { splitBody, takeTextPart } from '../../domain/splitBody';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, type TreeNode } from '../../domain/treeNode';
 import { formatPartTitle } from '../formatPartTitle';
 import type { ImportContext } from '../readerTypes';
-import { truncateToLength } from '../truncateToLength';
-
-/** Ends after a line break, or else a space, when one lies in the second half of the part. */
-function takePart(text: string, startIndex: number, maxLength: number): string {
-  if (text.length - startIndex <= maxLength) return text.slice(startIndex);
-  const part = truncateToLength(text.slice(startIndex, startIndex + maxLength + 1), maxLength);
-  for (const separator of ['\n', ' ']) {
-    const separatorIndex = part.lastIndexOf(separator);
-    if (separatorIndex >= maxLength / 2) return part.slice(0, separatorIndex + 1);
-  }
-  return part;
-}
 
 function moveTitleOverflow(node: TreeNode): TreeNode {
-  const title = takePart(node.title, 0, MAX_TITLE_LENGTH);
+  const title = takeTextPart(node.title, 0, MAX_TITLE_LENGTH);
   const overflow = node.title.slice(title.length);
   return { ...node, title, body: node.body === '' ? overflow : `${overflow}\n${node.body}` };
 }
 
-function splitBody(node: TreeNode, createId: () => string): TreeNode[] {
-  const bodies: string[] = [];
-  let startIndex = 0;
-  while (startIndex < node.body.length) {
-    const body = takePart(node.body, startIndex, MAX_BODY_LENGTH);
-    bodies.push(body);
-    startIndex += body.length;
-  }
+function splitNode(node: TreeNode, createId: () => string): TreeNode[] {
+  const bodies = splitBody(node.body);
   return bodies.map((body, index) => {
     if (index === 0) return { ...node, body };
     return {
@@ -62,7 +45,7 @@ export async function enforceTextLimits(
     }
     if (node.body.length > MAX_BODY_LENGTH) {
       warningLog.addWarning('longBody', node.title);
-      for (const part of splitBody(node, createPartId)) nodes.push(part);
+      for (const part of splitNode(node, createPartId)) nodes.push(part);
     } else {
       nodes.push(node);
     }

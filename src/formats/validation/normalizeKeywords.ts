@@ -6,12 +6,12 @@ import {
   type NodeKeyword,
 } from '../../domain/keyword';
 import type { NotebookRecords } from '../../domain/notebookRecords';
+import { truncateText } from '../../domain/textRange';
 import { forEachInSlices } from '../../domain/timeSlicer';
 import type { TreeNode } from '../../domain/treeNode';
 import { IMPORT_REJECTIONS } from '../../strings/formatStrings';
 import { ImportRejectedError } from '../importTypes';
 import type { ImportContext } from '../readerTypes';
-import { truncateToLength } from '../truncateToLength';
 
 type KeywordRecords = Omit<NotebookRecords, 'nodes'>;
 
@@ -27,7 +27,7 @@ export async function normalizeKeywords(
     if (unifiedIds.has(id)) throw new ImportRejectedError(IMPORT_REJECTIONS.duplicateId(id));
     const fullName = normalizeKeywordName(sourceName);
     if (fullName === '') return;
-    const name = truncateToLength(fullName, MAX_KEYWORD_LENGTH).trimEnd();
+    const name = truncateText(fullName, MAX_KEYWORD_LENGTH).trimEnd();
     if (name !== fullName) warningLog.addWarning('longKeyword', fullName);
     const nameKey = getKeywordNameKey(name);
     const keyword = keywordsByNameKey.get(nameKey) ?? { id, name };

@@ -1,4 +1,4 @@
-import { collectNodeImagePaths } from '../collectNodeImagePaths';
+import { collectNodeImagePaths } from '../../domain/imageReferences';
 import { assertNodeCount } from '../importLimits';
 import type { ImportedNotebook } from '../importTypes';
 import type { ImportContext, ParsedNotebook } from '../readerTypes';

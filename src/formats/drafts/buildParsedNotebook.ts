@@ -22,7 +22,7 @@ function createImageChildren(parent: TreeNode, imagePaths: readonly string[]): T
 }
 
 /** Siblings keep the order of `drafts`, which must contain every draft's parent. */
-export async function buildNotebook(
+export async function buildParsedNotebook(
   format: ImportFormat,
   drafts: readonly NodeDraft[],
   { slicer, importedAt, warningLog }: ImportContext,

@@ -1,4 +1,4 @@
-import type { ProgressListener } from '../domain/timeSlicer';
+import type { ProgressListener } from './timeSlicer';
 
 /** Passes on one fraction for each whole percent gained, since every call may cause a render. */
 export function throttleProgress(onProgress: ProgressListener): ProgressListener {

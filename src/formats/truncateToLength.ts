@@ -1,5 +1,0 @@
-/** Cuts to at most maxLength UTF-16 code units, never inside a surrogate pair. */
-export function truncateToLength(text: string, maxLength: number): string {
-  const splitsPair = (text.codePointAt(maxLength - 1) ?? 0) > 0xffff;
-  return text.slice(0, splitsPair ? maxLength - 1 : maxLength);
-}
