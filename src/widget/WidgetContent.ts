@@ -20,8 +20,10 @@ export interface ListContent {
 
 export interface CardContent extends WidgetItem {
   /** An "action" card draws its icon as a filled button. */
-  readonly type: 'card' | 'action';
+  readonly type: 'note' | 'action' | 'status';
   readonly colors: ColorTokens;
+  /** Replaces `details` in a narrow widget. */
+  readonly shortDetails?: string;
   readonly progress?: ListProgress;
 }
 

@@ -21,16 +21,23 @@ import type { CardContent, WidgetContent, WidgetItem } from './WidgetContent';
 import { getRowCapacity, type WidgetSize } from './widgetLayout';
 
 const STATUS_ITEMS = {
-  locked: { icon: lockIcon, title: WIDGET_STRINGS.locked, details: WIDGET_STRINGS.lockedHint },
+  locked: {
+    icon: lockIcon,
+    title: WIDGET_STRINGS.locked,
+    details: WIDGET_STRINGS.lockedHint,
+    shortDetails: WIDGET_STRINGS.shortUnlockHint,
+  },
   noteDeleted: {
     icon: fileXIcon,
     title: WIDGET_STRINGS.noteDeleted,
     details: WIDGET_STRINGS.noteDeletedHint,
+    shortDetails: WIDGET_STRINGS.shortOpenHint,
   },
   unreadable: {
     icon: warningIcon,
     title: WIDGET_STRINGS.unreadable,
     details: WIDGET_STRINGS.unreadableHint,
+    shortDetails: WIDGET_STRINGS.shortOpenHint,
   },
 };
 
@@ -77,7 +84,7 @@ function buildNoteCard(node: TreeNode, link: AppLink, themeColors: ColorTokens):
   const colors = resolveNoteColors(node, themeColors.scheme);
   return {
     ...buildNodeItem(node, link, colors),
-    type: 'card',
+    type: 'note',
     colors,
     details: formatDayAndTime(node.modifiedAt),
     progress: findProgress(node),
@@ -89,7 +96,13 @@ function buildStatusCard(
   link: AppLink,
   colors: ColorTokens,
 ): CardContent {
-  return { ...STATUS_ITEMS[status], type: 'card', iconColor: colors.secondaryLabel, link, colors };
+  return {
+    ...STATUS_ITEMS[status],
+    type: 'status',
+    iconColor: colors.secondaryLabel,
+    link,
+    colors,
+  };
 }
 
 function buildNewNoteCard(

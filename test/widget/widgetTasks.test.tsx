@@ -138,7 +138,7 @@ describeOnAndroid('a task with no UI', () => {
 
     await widget.runTask('WIDGET_UPDATE');
 
-    expect(widget.getTexts()).toContain('Can’t show notes');
+    expect(widget.getTexts()).toContain('Can’t load');
   });
 
   test.each([

@@ -45,6 +45,7 @@ export function WidgetConfigForm({
   const { tree } = useTreeStore((state) => state).notebook;
 
   const chosenNodeId = nodeIdsByMode[mode] ?? null;
+  // The stored choice can have been deleted since.
   const node = useTreeNode(mode === 'newNote' ? resolveFolderId(tree, chosenNodeId) : chosenNodeId);
   const nodeId = node?.id ?? null;
 

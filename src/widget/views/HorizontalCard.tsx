@@ -17,10 +17,18 @@ interface HorizontalCardProps {
   size: WidgetSize;
 }
 
+function formatDetails(
+  { progress, details, shortDetails }: CardContent,
+  isCompact: boolean,
+): string | undefined {
+  if (progress !== undefined) return NODE_STRINGS.formatProgress(progress);
+  return isCompact ? (shortDetails ?? details) : details;
+}
+
 export function HorizontalCard({ content, size }: HorizontalCardProps): ReactElement {
-  const { title, progress, colors } = content;
-  const details = progress ? NODE_STRINGS.formatProgress(progress) : content.details;
+  const { title, colors } = content;
   const isCompact = size.width < MIN_REGULAR_SIZE.width || size.height < MIN_REGULAR_SIZE.height;
+  const details = formatDetails(content, isCompact);
   const lineCapacity = Math.floor(size.height / (LINE_HEIGHT * getWidgetFontScale()));
   const maxLines = lineCapacity >= 4 ? 2 : 1;
   return (

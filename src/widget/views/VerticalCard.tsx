@@ -8,7 +8,7 @@ import { WidgetProgressBar } from './WidgetProgressBar';
 import { WIDGET_STYLES } from './widgetStyles';
 import { WidgetText } from './WidgetText';
 
-const MIN_HEIGHT_WITH_TWO_TITLE_LINES = 152;
+const MIN_HEIGHT_WITH_WRAPPED_TEXT = 152;
 
 interface VerticalCardProps {
   content: CardContent;
@@ -17,33 +17,36 @@ interface VerticalCardProps {
 
 export function VerticalCard({ content, size }: VerticalCardProps): ReactElement {
   const { title, details, progress, colors } = content;
-  const isAction = content.type === 'action';
-  const canWrapTitle =
-    size.height >= MIN_HEIGHT_WITH_TWO_TITLE_LINES * Math.max(1, getWidgetFontScale());
+  const isCentered = content.type !== 'note';
+  const canWrapText =
+    size.height >= MIN_HEIGHT_WITH_WRAPPED_TEXT * Math.max(1, getWidgetFontScale());
   return (
     <FlexWidget
       style={{
         width: 'match_parent',
         height: 'match_parent',
         padding: 14,
-        ...(isAction && WIDGET_STYLES.centered),
+        ...(isCentered && WIDGET_STYLES.centered),
       }}
     >
-      <CardIcon content={content} size={isAction ? 54 : 40} />
-      <FlexWidget style={isAction ? { height: SPACING_SCALE.sm } : WIDGET_STYLES.remainingHeight} />
+      <CardIcon content={content} size={isCentered ? 54 : 40} />
+      <FlexWidget
+        style={isCentered ? { height: SPACING_SCALE.sm } : WIDGET_STYLES.remainingHeight}
+      />
       <WidgetText
         variant="title"
         text={title}
         colors={colors}
-        maxLines={canWrapTitle ? 2 : 1}
-        isCentered={isAction}
+        maxLines={canWrapText ? 2 : 1}
+        isCentered={isCentered}
       />
       {details !== undefined && (
         <WidgetText
           variant="details"
           text={details}
           colors={colors}
-          maxLines={isAction || progress ? 1 : 2}
+          maxLines={canWrapText && progress === undefined ? 2 : 1}
+          isCentered={isCentered}
         />
       )}
       {progress && <WidgetProgressBar progress={progress} colors={colors} />}
