@@ -7,6 +7,7 @@ import { connectToBrowser } from './preview/connectToBrowser';
 import { mountControls } from './preview/mountControls';
 import { openBrowserDisk } from './preview/openBrowserDisk';
 import { SCENARIOS } from './preview/scenarios';
+import { WidgetPreview } from './widgetPreview/WidgetPreview';
 
 async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(location.search);
@@ -21,7 +22,11 @@ async function startPreview(): Promise<void> {
   // Browser tests simulate device events through this global.
   Object.assign(window, { fakeDevice: device });
 
-  registerRootComponent(() => createElement(App, { services, stores }));
+  const showsWidgets = parameters.has('widgets');
+  if (showsWidgets) await stores.startup.getState().loadApp();
+  registerRootComponent(() =>
+    createElement(showsWidgets ? WidgetPreview : App, { services, stores }),
+  );
 }
 
 void startPreview();
