@@ -22,6 +22,7 @@ export function insertDictation(
   const textBefore = text.slice(0, selection.startIndex);
   const textAfter = text.slice(selection.endIndex);
   const words = transcript.trim();
+  if (words === '') return { text, cursorIndex: selection.endIndex };
   const textUpToCursor = textBefore + getSeparator(textBefore, words) + words;
   return {
     text: textUpToCursor + getSeparator(words, textAfter) + textAfter,

@@ -4,11 +4,17 @@ export interface ListLine {
 }
 
 const CHECKBOX_PREFIX = /^(?:- )?\[([ xX])\](?: |$)/;
+const ALL_CHECKBOX_PREFIXES = new RegExp(CHECKBOX_PREFIX.source, 'gm');
 
 export function parseListLine(line: string): ListLine {
   const prefix = CHECKBOX_PREFIX.exec(line);
   if (prefix === null) return { text: line, isChecked: false };
   return { text: line.slice(prefix[0].length), isChecked: prefix[1] !== ' ' };
+}
+
+/** Replaces each checkbox prefix with spaces, which keeps the index of every other character. */
+export function maskCheckboxPrefixes(body: string): string {
+  return body.replace(ALL_CHECKBOX_PREFIXES, (prefix) => ' '.repeat(prefix.length));
 }
 
 export function formatListLine({ text, isChecked }: ListLine): string {

@@ -1,19 +1,12 @@
 import type { DeletedBranch } from './deletedBranch';
 import type { Keyword, NodeKeyword } from './keyword';
-import { resolveFolderId } from './nodeTree';
+import { hasFolder } from './nodeTree';
 import type { Notebook, NotebookChange } from './notebook';
 import type { NotebookRecords } from './notebookRecords';
 import { getEndPosition } from './positions';
 import { reassignNodeIds, unifyKeywords } from './reassignIds';
 import { mapInSlices, type TimeSlicer } from './timeSlicer';
 import type { TreeNode } from './treeNode';
-
-function relocateBranchRoot({ tree }: Notebook, node: TreeNode): TreeNode {
-  const parentId = resolveFolderId(tree, node.parentId);
-  return parentId === node.parentId
-    ? node
-    : { ...node, parentId, position: getEndPosition(tree, parentId) };
-}
 
 /** The branches must not contain the same node id twice, which holds for those of one delete. */
 export async function planRestore(
@@ -25,6 +18,14 @@ export async function planRestore(
   const keywordsById = new Map<string, Keyword>();
   const nodeKeywords: NodeKeyword[] = [];
   let isAnyIdInUse = false;
+  let nextRootPosition = getEndPosition(notebook.tree, null);
+
+  function relocateBranchRoot(node: TreeNode): TreeNode {
+    if (hasFolder(notebook.tree, node.parentId)) return node;
+    const position = nextRootPosition;
+    nextRootPosition += 1;
+    return { ...node, parentId: null, position };
+  }
 
   const nodes = await mapInSlices(entries, slicer, ({ node, rootId, keywords }) => {
     isAnyIdInUse ||= notebook.tree.nodesById.has(node.id);
@@ -33,7 +34,7 @@ export async function planRestore(
       keywordsById.set(keyword.id, notebook.keywordsById.get(keyword.id) ?? keyword);
       nodeKeywords.push({ nodeId: node.id, keywordId: keyword.id });
     }
-    return node.id === rootId ? relocateBranchRoot(notebook, node) : node;
+    return node.id === rootId ? relocateBranchRoot(node) : node;
   });
 
   let records: NotebookRecords = { nodes, keywords: [...keywordsById.values()], nodeKeywords };

@@ -1,4 +1,5 @@
 import { compareByRecency } from '../childOrder';
+import { maskCheckboxPrefixes } from '../listLine';
 import { getDisplayTitle } from '../nodePreview';
 import type { Notebook } from '../notebook';
 import { mergeInSlices, sortInSlices } from '../sortInSlices';
@@ -19,7 +20,9 @@ export interface SearchIndex {
 }
 
 export function getFoldedBody(entry: SearchEntry): string {
-  entry.foldedBody ??= foldText(entry.node.body);
+  entry.foldedBody ??= foldText(
+    entry.node.isList ? maskCheckboxPrefixes(entry.node.body) : entry.node.body,
+  );
   return entry.foldedBody;
 }
 
