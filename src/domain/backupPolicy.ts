@@ -29,15 +29,19 @@ export function isBackupDue(
  */
 export function selectBackupsToPrune(
   backups: readonly Backup[],
-  newBackup: Pick<Backup, 'fileName' | 'isSafetyBackup'>,
+  newBackup: Pick<Backup, 'fileName' | 'createdAt' | 'isSafetyBackup'>,
   backupsKept: number,
 ): Backup[] {
   const maxCount = newBackup.isSafetyBackup ? 1 : backupsKept;
-  return backups
-    .filter(
-      (backup) =>
-        backup.isSafetyBackup === newBackup.isSafetyBackup &&
-        backup.fileName !== newBackup.fileName,
-    )
+  const candidates = backups.filter(
+    (backup) =>
+      backup.isSafetyBackup === newBackup.isSafetyBackup && backup.fileName !== newBackup.fileName,
+  );
+  // A future date was written before the clock was set back. Ranked by that date, such backups
+  // would never be pruned and would displace the recent ones.
+  const isFutureDated = (backup: Backup): boolean => backup.createdAt > newBackup.createdAt;
+  return candidates
+    .filter((backup) => !isFutureDated(backup))
+    .concat(candidates.filter(isFutureDated))
     .slice(maxCount - 1);
 }

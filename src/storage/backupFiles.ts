@@ -49,9 +49,14 @@ export async function writeBackupFile(
 ): Promise<string> {
   const fileName = formatFileName(request.exportedAt, request.records.nodes.length, isSafetyBackup);
   await writeRecordsFile(documentFiles, PARTIAL_BACKUP_PATH, writeExportFile, request);
-  await documentFiles.moveFromUri(
-    documentFiles.getUri(PARTIAL_BACKUP_PATH),
-    getBackupPath(fileName),
-  );
+  try {
+    await documentFiles.moveFromUri(
+      documentFiles.getUri(PARTIAL_BACKUP_PATH),
+      getBackupPath(fileName),
+    );
+  } catch (error) {
+    documentFiles.removeFile(PARTIAL_BACKUP_PATH);
+    throw error;
+  }
   return fileName;
 }

@@ -40,7 +40,7 @@ export function createDatabaseWriter(
   );
   const uncommittedChanges: NotebookChange[] = [];
   let isDatabaseAbsent = contents.status === 'absent';
-  let lastShardId = contents.existingAddresses.at(-1)?.shardId ?? 0;
+  let { lastShardId } = contents;
 
   const listedShardIds = new Set(
     COLLECTION_NAMES.flatMap((name) => contents.shards[name].map((shard) => shard.id)),

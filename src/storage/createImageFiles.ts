@@ -3,6 +3,7 @@ import type { TimeSlicer } from '../domain/timeSlicer';
 import type { AppServices } from '../services/AppServices';
 import type { ByteReader } from '../services/FileStore';
 import { isStorageFull } from './isStorageFull';
+import { consumeTemporaryFile } from './temporaryFiles';
 
 const IMAGE_DIRECTORY = 'images';
 const COMPRESSION_OPTIONS = { maxLongEdgePx: 1600, jpegQuality: 0.8 };
@@ -19,18 +20,20 @@ export interface ImageFiles {
   suspendCleanup: <Result>(task: () => Promise<Result>) => Promise<Result>;
   /** Marks a file for the next cleanup, which keeps it if anything still refers to it. */
   releaseImage: (imagePath: string) => void;
+  /** Releases every file, so that the next cleanup removes those of interrupted operations. */
+  releaseAllImages: () => void;
   removeUnreferencedImages: () => Promise<void>;
 }
 
 interface ImageFilesOptions {
-  readonly services: Pick<AppServices, 'documentFiles' | 'imageCompressor'>;
+  readonly services: Pick<AppServices, 'cacheFiles' | 'documentFiles' | 'imageCompressor'>;
   readonly createSlicer: () => TimeSlicer;
   /** The paths that the stored notebook refers to, or null while memory and storage differ. */
   readonly getCommittedImagePaths: () => Promise<ReadonlySet<string> | null>;
 }
 
 export function createImageFiles({
-  services: { documentFiles, imageCompressor },
+  services: { cacheFiles, documentFiles, imageCompressor },
   createSlicer,
   getCommittedImagePaths,
 }: ImageFilesOptions): ImageFiles {
@@ -47,8 +50,15 @@ export function createImageFiles({
   async function addCompressedImage(sourceUri: string): Promise<string> {
     const compressedUri = await imageCompressor.compressImage(sourceUri, COMPRESSION_OPTIONS);
     const imagePath = createImagePath();
-    await documentFiles.moveFromUri(compressedUri, imagePath);
+    await consumeTemporaryFile(cacheFiles, compressedUri, (path) =>
+      documentFiles.moveFromUri(cacheFiles.getUri(path), imagePath),
+    );
     return imagePath;
+  }
+
+  function getSizesByPath(): Map<string, number> {
+    const files = documentFiles.listFiles(IMAGE_DIRECTORY);
+    return new Map(files.map((file) => [`${IMAGE_DIRECTORY}/${file.name}`, file.sizeBytes]));
   }
 
   async function removeUnreferencedImages(): Promise<void> {
@@ -86,12 +96,7 @@ export function createImageFiles({
     },
     openImage: (imagePath) =>
       documentFiles.hasFile(imagePath) ? documentFiles.openReader(imagePath) : null,
-    getSizesByPath: () =>
-      new Map(
-        documentFiles
-          .listFiles(IMAGE_DIRECTORY)
-          .map((file) => [`${IMAGE_DIRECTORY}/${file.name}`, file.sizeBytes]),
-      ),
+    getSizesByPath,
     suspendCleanup: async (task) => {
       suspensionCount += 1;
       try {
@@ -102,6 +107,13 @@ export function createImageFiles({
       }
     },
     releaseImage: (imagePath) => releasedPaths.add(imagePath),
+    releaseAllImages: () => {
+      try {
+        for (const imagePath of getSizesByPath().keys()) releasedPaths.add(imagePath);
+      } catch {
+        // Leftover files put no data at risk, and the next launch lists them again.
+      }
+    },
     removeUnreferencedImages,
   };
 }

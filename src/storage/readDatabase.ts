@@ -20,6 +20,8 @@ export interface DatabaseContents {
   readonly shards: ShardsByCollection;
   /** Every shard key in the store, including those left by an interrupted commit. */
   readonly existingAddresses: readonly ShardAddress[];
+  /** Counts missing shards too: reusing a listed id would make a damaged database look intact. */
+  readonly lastShardId: number;
 }
 
 // Records are not validated one by one: zod would take several times as long as the parse.
@@ -53,9 +55,8 @@ async function readAllShards(keyValueStore: KeyValueStore): Promise<ShardsByColl
 
 async function readUndamagedShards(
   keyValueStore: KeyValueStore,
-  existingAddresses: readonly ShardAddress[],
+  addresses: readonly ShardAddress[],
 ): Promise<ShardsByCollection> {
-  const addresses = await readListedAddresses(keyValueStore).catch(() => existingAddresses);
   const shards = mapCollections<Shard[]>(() => []);
   for (const address of addresses) {
     try {
@@ -69,6 +70,10 @@ async function readUndamagedShards(
   return shards;
 }
 
+function getLastShardId(addresses: readonly ShardAddress[]): number {
+  return addresses.reduce((lastId, { shardId }) => Math.max(lastId, shardId), 0);
+}
+
 /** Writes nothing. Rejects only when the store's keys cannot be listed. */
 export async function readDatabase(keyValueStore: KeyValueStore): Promise<DatabaseContents> {
   const keys = await keyValueStore.getAllKeys();
@@ -76,17 +81,20 @@ export async function readDatabase(keyValueStore: KeyValueStore): Promise<Databa
   const existingAddresses = keys
     .flatMap((key) => parseShardKey(key) ?? [])
     .sort((left, right) => left.shardId - right.shardId);
+  const inventory = { existingAddresses, lastShardId: getLastShardId(existingAddresses) };
 
   if (!keys.includes(MANIFEST_KEY) && existingAddresses.length === 0) {
-    return { status: 'absent', shards: mapCollections(() => []), existingAddresses };
+    return { ...inventory, status: 'absent', shards: mapCollections(() => []) };
   }
   try {
-    return { status: 'intact', shards: await readAllShards(keyValueStore), existingAddresses };
+    return { ...inventory, status: 'intact', shards: await readAllShards(keyValueStore) };
   } catch {
+    const addresses = await readListedAddresses(keyValueStore).catch(() => existingAddresses);
     return {
       status: 'damaged',
-      shards: await readUndamagedShards(keyValueStore, existingAddresses),
+      shards: await readUndamagedShards(keyValueStore, addresses),
       existingAddresses,
+      lastShardId: getLastShardId(existingAddresses.concat(addresses)),
     };
   }
 }

@@ -1,21 +1,45 @@
+import { v4 as createUuid } from 'uuid';
 import type { FileStore } from '../services/FileStore';
 
 /** The app's directories in the cache. */
 export const TEMPORARY_DIRECTORIES = {
-  importSource: 'import-source',
+  consumedFiles: 'consumed-files',
   stagedImages: 'staged-images',
   incomingShare: 'incoming-share',
   // The receiving app reads a shared file after the sheet has closed, so it stays until the next launch.
   outgoingShare: 'outgoing-share',
 } as const;
 
+function attemptRemoval(removeFiles: () => void): void {
+  try {
+    removeFiles();
+  } catch {
+    // This must not fail the operation that has just finished. The next launch repeats the removal.
+  }
+}
+
 export function removeTemporaryFiles(
   cacheFiles: FileStore,
   directoryName: keyof typeof TEMPORARY_DIRECTORIES,
 ): void {
+  attemptRemoval(() => cacheFiles.removeDirectory(TEMPORARY_DIRECTORIES[directoryName]));
+}
+
+/**
+ * Takes over a file that a picker or the compressor left in the cache, passes its new path to
+ * readFile, and removes it. If the process ends first, the next launch removes it.
+ */
+export async function consumeTemporaryFile<Result>(
+  cacheFiles: FileStore,
+  uri: string,
+  readFile: (path: string) => Promise<Result>,
+): Promise<Result> {
+  // Image loaders need an extension, but every reader identifies the type by content.
+  const path = `${TEMPORARY_DIRECTORIES.consumedFiles}/${createUuid()}.jpg`;
+  await cacheFiles.moveFromUri(uri, path);
   try {
-    cacheFiles.removeDirectory(TEMPORARY_DIRECTORIES[directoryName]);
-  } catch {
-    // This must not fail the operation that has just finished. The next launch repeats the removal.
+    return await readFile(path);
+  } finally {
+    attemptRemoval(() => cacheFiles.removeFile(path));
   }
 }

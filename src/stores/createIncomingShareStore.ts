@@ -41,7 +41,10 @@ export function createIncomingShareStore({
   const enqueueTask = createTaskQueue();
 
   async function addPayload(share: IncomingShare, payload: SharedPayload): Promise<IncomingShare> {
-    if (payload.type === 'text') return { ...share, texts: [...share.texts, payload.text] };
+    if (payload.type === 'text')
+      return payload.text.trim() === ''
+        ? share
+        : { ...share, texts: [...share.texts, payload.text] };
     try {
       const path = `${TEMPORARY_DIRECTORIES.incomingShare}/${createUuid()}.jpg`;
       await cacheFiles.copyFromUri(payload.uri, path);
@@ -115,7 +118,8 @@ export function createIncomingShareStore({
         shareReceiver.clearPayloads();
 
       if (share.imagePaths.length + share.texts.length > 0) set({ share });
-      else reportResult(0, share.unreadableImageCount);
+      else if (share.unreadableImageCount > 0) reportResult(0, share.unreadableImageCount);
+      else notices.getState().showError(INCOMING_SHARE_STRINGS.receiveFailed);
     }
 
     return {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStoredValue } from '../storage/createStoredValue';
+import { consumeTemporaryFile } from '../storage/temporaryFiles';
 import { PICTURE_STRINGS } from '../strings/appearanceStrings';
 import type { CoreStores } from './createCoreStores';
 
@@ -22,7 +23,7 @@ export function createPictureActions({
   notices,
   operations,
 }: CoreStores): PictureActions {
-  const { imagePicker, keyValueStore } = services;
+  const { cacheFiles, imagePicker, keyValueStore } = services;
   const pendingNodeId = createStoredValue(
     keyValueStore,
     writeQueue,
@@ -34,7 +35,9 @@ export function createPictureActions({
     const labels = { title: PICTURE_STRINGS.adding, failureMessage: PICTURE_STRINGS.addFailed };
     const result = await operations.getState().runOperation(labels, ({ slicer }) =>
       storage.imageFiles.suspendCleanup(async () => {
-        const imagePath = await storage.imageFiles.addCompressedImage(sourceUri);
+        const imagePath = await consumeTemporaryFile(cacheFiles, sourceUri, (path) =>
+          storage.imageFiles.addCompressedImage(cacheFiles.getUri(path)),
+        );
         if (slicer.isSliceOver()) await slicer.yieldToUi();
         tree.getState().updateNode(nodeId, { imagePath });
         return imagePath;

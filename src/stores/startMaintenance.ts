@@ -44,7 +44,7 @@ export function startMaintenance(stores: AppStores): Unsubscribe {
 
   // Android can recreate the activity, and so call this again, while an import is under way.
   if (imports.getState().file === null && operations.getState().operation === null) {
-    removeTemporaryFiles(services.cacheFiles, 'importSource');
+    removeTemporaryFiles(services.cacheFiles, 'consumedFiles');
     removeTemporaryFiles(services.cacheFiles, 'stagedImages');
     removeTemporaryFiles(services.cacheFiles, 'outgoingShare');
   }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { isBackupDue, selectBackupsToPrune, type Backup } from '../../domain/backupPolicy';
+import type { Notebook } from '../../domain/notebook';
 import { OperationCancelledError, type TimeSlicer } from '../../domain/timeSlicer';
 import { getBackupPath, listBackups, writeBackupFile } from '../../storage/backupFiles';
 import { createTaskQueue } from '../../storage/createTaskQueue';
@@ -24,7 +25,7 @@ export interface BackupState {
   /** Backs up at once, which fills the directory and proves that it is writable. */
   chooseMirrorDirectory: () => Promise<void>;
   /** Rejects on failure. An empty notebook needs none. */
-  writeSafetyBackup: (controls: OperationControls) => Promise<void>;
+  writeSafetyBackup: (notebook: Notebook, controls: OperationControls) => Promise<void>;
   /** Exempts the backup that is being restored from pruning. */
   protectBackup: (fileName: string | null) => void;
 }
@@ -85,16 +86,18 @@ export function createBackupStore(
     }
 
     async function writeBackup(
+      notebook: Notebook,
       controls: OperationControls,
       { isSafetyBackup }: Pick<Backup, 'isSafetyBackup'>,
     ): Promise<void> {
+      const createdAt = new Date().toISOString();
       const fileName = await imageFiles.suspendCleanup(async () => {
-        const records = await readSnapshot(tree.getState().notebook, null, controls.slicer);
+        const records = await readSnapshot(notebook, null, controls.slicer);
         if (records.nodes.length === 0) return null;
         const request = {
           ...controls,
           records,
-          exportedAt: new Date().toISOString(),
+          exportedAt: createdAt,
           openImage: imageFiles.openImage,
         };
         return writeBackupFile(documentFiles, request, isSafetyBackup);
@@ -103,11 +106,8 @@ export function createBackupStore(
 
       get().refreshBackups();
       const { backupsKept } = settings.getState().settings;
-      for (const backup of selectBackupsToPrune(
-        get().backups,
-        { fileName, isSafetyBackup },
-        backupsKept,
-      )) {
+      const newBackup = { fileName, createdAt, isSafetyBackup };
+      for (const backup of selectBackupsToPrune(get().backups, newBackup, backupsKept)) {
         if (backup.fileName !== protectedFileName)
           documentFiles.removeFile(getBackupPath(backup.fileName));
       }
@@ -124,7 +124,7 @@ export function createBackupStore(
     /** Resolves to whether the backup was written. */
     async function writeRegularBackup(controls: OperationControls): Promise<boolean> {
       try {
-        await writeBackup(controls, { isSafetyBackup: false });
+        await writeBackup(tree.getState().notebook, controls, { isSafetyBackup: false });
         return true;
       } catch (error) {
         if (error instanceof OperationCancelledError) throw error;
@@ -171,8 +171,8 @@ export function createBackupStore(
         if (!isNotebookEmpty()) await get().backUpNow();
       },
 
-      writeSafetyBackup: (controls) =>
-        enqueueTask(() => writeBackup(controls, { isSafetyBackup: true })),
+      writeSafetyBackup: (notebook, controls) =>
+        enqueueTask(() => writeBackup(notebook, controls, { isSafetyBackup: true })),
 
       protectBackup: (fileName) => {
         protectedFileName = fileName;

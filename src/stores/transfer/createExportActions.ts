@@ -64,12 +64,13 @@ export function createExportActions(core: CoreStores, shareActions: ShareActions
             openImage: imageFiles.openImage,
           };
           const exportResult = await writeRecordsFile(cacheFiles, path, writeFormat, request);
-          if (directory !== null)
-            await externalStorage?.copyFile(cacheFiles.getUri(path), {
-              directoryUri: directory.uri,
-              fileName,
-              mimeType,
-            });
+          if (directory === null) return exportResult;
+          try {
+            const target = { directoryUri: directory.uri, fileName, mimeType };
+            await externalStorage?.copyFile(cacheFiles.getUri(path), target);
+          } finally {
+            cacheFiles.removeFile(path);
+          }
           return exportResult;
         }),
       );

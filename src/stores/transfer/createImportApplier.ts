@@ -2,7 +2,6 @@ import type { StoreApi } from 'zustand';
 import type { NotebookRecords } from '../../domain/notebookRecords';
 import { planMerge, planReplaceAll } from '../../domain/planImport';
 import { reassignNodeIds, unifyKeywords } from '../../domain/reassignIds';
-import type { TimeSlicer } from '../../domain/timeSlicer';
 import type { ImportedNotebook } from '../../formats/importTypes';
 import { IMPORT_STRINGS } from '../../strings/transferStrings';
 import type { CoreStores } from '../createCoreStores';
@@ -28,10 +27,14 @@ export function createImportApplier(
   const { imageFiles } = storage;
   const { applyPlannedChange } = tree.getState();
 
-  async function replaceAllRecords(records: NotebookRecords, slicer: TimeSlicer): Promise<void> {
+  async function replaceAllRecords(
+    records: NotebookRecords,
+    controls: OperationControls,
+  ): Promise<void> {
+    const { slicer } = controls;
     if (startup.getState().status === 'ready')
       await applyPlannedChange(slicer, (notebook) => planReplaceAll(notebook, records, slicer));
-    else await startup.getState().recoverNotebook(records);
+    else await startup.getState().recoverWithRecords(records, controls);
   }
 
   return (notebook, mode, controls) =>
@@ -51,7 +54,12 @@ export function createImportApplier(
 
       const backupFraction = mode === 'replaceAll' ? 0.5 : 0;
       if (mode === 'replaceAll')
-        await backups.getState().writeSafetyBackup(getStepControls(controls, 0, backupFraction));
+        await backups
+          .getState()
+          .writeSafetyBackup(
+            tree.getState().notebook,
+            getStepControls(controls, 0, backupFraction),
+          );
       const records = await replaceImagePaths(
         notebook,
         getStepControls(controls, backupFraction, 1),
@@ -65,11 +73,11 @@ export function createImportApplier(
         );
       } else if (isOwnFormat) {
         // Keeping the ids keeps widgets pointing at their notes.
-        await replaceAllRecords(records, slicer);
+        await replaceAllRecords(records, controls);
       } else {
         await replaceAllRecords(
           await unifyKeywords(await reassignNodeIds(records, slicer), [], slicer),
-          slicer,
+          controls,
         );
       }
       await writeQueue.flushPendingWrites();

@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import { ImportRejectedError, type ImportedNotebook } from '../../formats/importTypes';
-import type { PickedDocument } from '../../services/DocumentPicker';
 import { getBackupPath } from '../../storage/backupFiles';
 import { readRecordsFile } from '../../storage/readRecordsFile';
-import { removeTemporaryFiles, TEMPORARY_DIRECTORIES } from '../../storage/temporaryFiles';
+import { consumeTemporaryFile, removeTemporaryFiles } from '../../storage/temporaryFiles';
 import { BACKUP_STRINGS } from '../../strings/backupStrings';
 import { IMPORT_STRINGS } from '../../strings/transferStrings';
 import type { CoreStores } from '../createCoreStores';
@@ -11,8 +10,6 @@ import { getStepControls, type OperationControls } from '../createOperationStore
 import type { StartupState } from '../createStartupStore';
 import type { BackupState } from './createBackupStore';
 import { createImportApplier, type ImportMode } from './createImportApplier';
-
-const SOURCE_FILE_PATH = `${TEMPORARY_DIRECTORIES.importSource}/file`;
 
 export interface ValidatedFile {
   readonly status: 'validated';
@@ -48,13 +45,12 @@ export function createImportStore(
   const applyImport = createImportApplier(core, backups, startup);
 
   async function validateDocument(
-    { uri, name: fileName }: PickedDocument,
+    path: string,
+    fileName: string,
     controls: OperationControls,
   ): Promise<ValidatedFile | RejectedFile> {
     try {
-      removeTemporaryFiles(cacheFiles, 'importSource');
-      await cacheFiles.moveFromUri(uri, SOURCE_FILE_PATH);
-      const reader = cacheFiles.openReader(SOURCE_FILE_PATH);
+      const reader = cacheFiles.openReader(path);
       const notebook = await readRecordsFile(cacheFiles, {
         ...controls,
         fileName,
@@ -70,8 +66,6 @@ export function createImportStore(
       if (error instanceof ImportRejectedError)
         return { status: 'rejected', fileName, message: error.message };
       throw error;
-    } finally {
-      removeTemporaryFiles(cacheFiles, 'importSource');
     }
   }
 
@@ -91,7 +85,12 @@ export function createImportStore(
       if (document === null) return;
       set({ file: null });
       const labels = { title: IMPORT_STRINGS.reading, failureMessage: IMPORT_STRINGS.readFailed };
-      set({ file: await runOperation(labels, (controls) => validateDocument(document, controls)) });
+      const file = await runOperation(labels, (controls) =>
+        consumeTemporaryFile(cacheFiles, document.uri, (path) =>
+          validateDocument(path, document.name, controls),
+        ),
+      );
+      set({ file });
     },
 
     importFile: async (mode) => {
