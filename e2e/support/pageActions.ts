@@ -61,3 +61,7 @@ export async function chooseFile(page, buttonName, name, content) {
     await fileChooser
   ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
+
+export function goBack(page) {
+  return page.getByLabel(/back$/i).filter({ visible: true }).click();
+}
