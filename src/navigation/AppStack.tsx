@@ -29,6 +29,8 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerTitleAlign: 'center',
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
+  // iOS 26 otherwise swipes back from anywhere, which competes with colour sliders and picture panning.
+  fullScreenGestureEnabled: false,
 };
 
 // These are not native modals, which would appear above notices and above the privacy cover.

@@ -5,6 +5,8 @@ import { CORNER_RADII } from '../../theme/layoutTokens';
 import { TouchTarget } from '../controls/TouchTarget';
 
 export const SWATCH_SIZE = 36;
+// Yoga sums widths in single precision, so a row of exactly 100% wraps at some window widths.
+const WIDTH_TOLERANCE_PERCENT = 0.01;
 
 interface ColorSwatchProps {
   label: string;
@@ -29,7 +31,7 @@ export function ColorSwatch({
       role="radio"
       label={label}
       aria-checked={isSelected}
-      style={{ width: `${100 / columnCount}%` }}
+      style={{ width: `${100 / columnCount - WIDTH_TOLERANCE_PERCENT}%` }}
       onPress={onPress}
     >
       <View style={[styles.ring, { borderColor: isSelected ? colors.tint : 'transparent' }]}>

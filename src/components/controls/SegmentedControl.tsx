@@ -13,13 +13,19 @@ export interface SegmentedControlProps<Option> {
   onChange: (option: Option) => void;
 }
 
+interface SegmentedControlLayoutProps {
+  /** Yoga widens a row whose children grow to all the available space, unlike CSS. */
+  isFullWidth?: boolean;
+}
+
 export function SegmentedControl<Option extends string | number>({
   label,
   options,
   value,
   formatOption,
   onChange,
-}: SegmentedControlProps<Option>): ReactElement {
+  isFullWidth = false,
+}: SegmentedControlProps<Option> & SegmentedControlLayoutProps): ReactElement {
   const colors = useColorTokens();
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
@@ -30,7 +36,7 @@ export function SegmentedControl<Option extends string | number>({
           role="radio"
           label={formatOption(option)}
           aria-checked={option === value}
-          style={styles.segment}
+          style={[styles.segment, isFullWidth && styles.growingSegment]}
           onPress={() => onChange(option)}
         >
           <View
@@ -49,6 +55,7 @@ export function SegmentedControl<Option extends string | number>({
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', flexShrink: 1, paddingHorizontal: 2 },
   track: { position: 'absolute', top: 6, bottom: 6, left: 0, right: 0, borderRadius: 9 },
-  segment: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING_SCALE.sm },
+  segment: { flexShrink: 1, paddingVertical: SPACING_SCALE.sm },
+  growingSegment: { flexGrow: 1 },
   thumb: { alignItems: 'center', paddingHorizontal: 10, paddingVertical: 5, borderRadius: 7 },
 });

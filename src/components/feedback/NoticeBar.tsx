@@ -43,6 +43,8 @@ export function NoticeBar({
             appearance="plain"
             label={action.label}
             style={styles.action}
+            // The toast's pan responder claims a touch that moves 2 pt, even when it is not swipeable.
+            cancelable={false}
             onPress={runAction}
           />
         )}

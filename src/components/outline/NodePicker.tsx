@@ -1,27 +1,23 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getChildIds, hasFolder } from '../../domain/nodeTree';
 import { toggleSetMember } from '../../domain/toggleSetMember';
 import type { FolderId, NodeKind } from '../../domain/treeNode';
 import { getPathNodes } from '../../domain/treeTraversal';
-import { useColorTokens } from '../../hooks/useColorTokens';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { useSearchResults } from '../../hooks/useSearchResults';
 import { useSetting } from '../../hooks/useSetting';
 import { useTreeStore } from '../../hooks/useTreeStore';
 import { BRANCH_STRINGS } from '../../strings/branchStrings';
 import { SEARCH_STRINGS } from '../../strings/searchStrings';
-import { CORNER_RADII, SPACING_SCALE } from '../../theme/layoutTokens';
+import { SPACING_SCALE } from '../../theme/layoutTokens';
 import { SearchField } from '../controls/SearchField';
-import { EmptyPlaceholder } from '../feedback/EmptyPlaceholder';
 import { FormFootnote } from '../form/FormFootnote';
 import { listOutlineRows, type OutlineRowData } from './listOutlineRows';
+import { OutlineList } from './OutlineList';
 import { OutlineRow } from './OutlineRow';
 
 const BASE_ROW_HEIGHT = 48;
-// The list scrolls to the current folder only when more rows than this precede it.
-const ROWS_ABOVE_CURRENT = 5;
 
 interface NodePickerProps {
   /** With "folder", notes are hidden. With "note", tapping a folder expands it. Default: both. */
@@ -41,7 +37,6 @@ export function NodePicker({
   hint,
   onSelect,
 }: NodePickerProps): ReactElement {
-  const colors = useColorTokens();
   const pagePadding = usePagePadding();
   const rowHeight = Math.round(
     BASE_ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale * 0.85),
@@ -101,19 +96,12 @@ export function NodePicker({
         value={query}
         onChangeText={setQuery}
       />
-      <FlatList<OutlineRowData>
+      <OutlineList
         key={String(isOutline)}
-        data={rows}
-        keyExtractor={(row) => row.node?.id ?? ''}
-        renderItem={renderRow}
-        getItemLayout={(_rows, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
-        initialScrollIndex={isOutline ? Math.max(0, currentRowIndex - ROWS_ABOVE_CURRENT) : 0}
-        initialNumToRender={18}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListEmptyComponent={<EmptyPlaceholder icon={SearchX} title={SEARCH_STRINGS.noResults} />}
-        style={[styles.list, { backgroundColor: colors.surface }]}
+        rows={rows}
+        rowHeight={rowHeight}
+        currentRowIndex={isOutline ? currentRowIndex : 0}
+        renderRow={renderRow}
       />
       {hint !== undefined && <FormFootnote text={hint} />}
     </View>
@@ -122,5 +110,4 @@ export function NodePicker({
 
 const styles = StyleSheet.create({
   picker: { flexShrink: 1, paddingTop: SPACING_SCALE.xs },
-  list: { flexGrow: 0, marginTop: SPACING_SCALE.md, borderRadius: CORNER_RADII.card },
 });

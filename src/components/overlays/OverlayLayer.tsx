@@ -23,6 +23,11 @@ export function OverlayLayer({
   children,
 }: OverlayLayerProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const safeAreaMargins = {
+    marginTop: insets.top,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
   useAndroidBack(onDismiss);
   return (
     <Animated.View
@@ -36,7 +41,7 @@ export function OverlayLayer({
         style={StyleSheet.absoluteFill}
         onPress={onDismiss}
       />
-      <View style={[styles.content, { marginTop: insets.top }, contentStyle]}>{children}</View>
+      <View style={[styles.content, safeAreaMargins, contentStyle]}>{children}</View>
       <KeyboardSpacer />
     </Animated.View>
   );

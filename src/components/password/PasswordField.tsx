@@ -18,6 +18,7 @@ export function PasswordField(props: TextFieldProps): ReactElement {
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
+      submitBehavior="submit"
       accessory={
         <IconButton
           icon={isVisible ? EyeOff : Eye}

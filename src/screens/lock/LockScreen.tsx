@@ -52,7 +52,6 @@ export function LockScreen(): ReactElement {
           autoFocus={!biometrics.isEnabled}
           label={LOCK_STRINGS.password}
           returnKeyType="go"
-          submitBehavior="submit"
           onSubmitEditing={() => void unlockApp()}
           {...fieldProps}
         />

@@ -20,7 +20,7 @@ export function PasswordFormScreen({
   return (
     <ScreenFrame>
       <ScreenHeader title={PASSWORD_STRINGS.titles[mode]} />
-      <PageScrollView endsWithForm>
+      <PageScrollView>
         {mode === 'remove' ? (
           <FormFootnote text={PASSWORD_STRINGS.removeHint} />
         ) : (

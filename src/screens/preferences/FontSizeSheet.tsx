@@ -12,6 +12,7 @@ export function FontSizeSheet(): ReactElement {
     <BottomSheet title={PREFERENCE_STRINGS.fontSize}>
       <SampleNote />
       <SegmentedControl
+        isFullWidth
         label={PREFERENCE_STRINGS.fontSize}
         options={FONT_SIZES}
         value={fontSize}

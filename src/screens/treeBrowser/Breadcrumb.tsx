@@ -43,9 +43,12 @@ export function Breadcrumb({ folderId }: BreadcrumbProps): ReactElement {
             {text}
           </AppText>
         </TouchTarget>
-        <AppText aria-hidden variant="heading" tone="secondaryLabel" style={styles.separator}>
-          {' › '}
-        </AppText>
+        {/* Android ignores pointerEvents on text. */}
+        <View aria-hidden style={styles.separator}>
+          <AppText variant="heading" tone="secondaryLabel">
+            {' › '}
+          </AppText>
+        </View>
       </Fragment>
     );
   }
