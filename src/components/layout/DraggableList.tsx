@@ -10,19 +10,23 @@ import { useServices } from '../../hooks/useServices';
 import { COMMON_STRINGS } from '../../strings/commonStrings';
 import { MOTION_DURATION_MS } from '../../theme/layoutTokens';
 
-// The pan activates just after a row's long press, so it blocks neither scrolling nor swiping back.
+// The pan activates after a row's long press, so it blocks neither scrolling nor swiping back. Its
+// activation cancels a pending long press, whose JS timer can be several frames late.
 const LONG_PRESS_DELAY_MS = 300;
-const PAN_ACTIVATION_DELAY_MS = 320;
+const PAN_ACTIVATION_DELAY_MS = 400;
 
 const CELL_ANIMATIONS = { opacity: 1 };
 const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
 
 type DraggableListProps<Item> = ReorderableListProps<Item> & { ref?: Ref<FlatList<Item>> };
 
-export function DraggableList<Item>(props: DraggableListProps<Item>): ReactElement {
+export function DraggableList<Item>({
+  dragEnabled = true,
+  ...listProps
+}: DraggableListProps<Item>): ReactElement {
   const panGesture = useMemo(
-    () => Gesture.Pan().activateAfterLongPress(PAN_ACTIVATION_DELAY_MS),
-    [],
+    () => Gesture.Pan().activateAfterLongPress(PAN_ACTIVATION_DELAY_MS).enabled(dragEnabled),
+    [dragEnabled],
   );
   return (
     <ReorderableList
@@ -34,7 +38,7 @@ export function DraggableList<Item>(props: DraggableListProps<Item>): ReactEleme
       maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={16}
       keyboardShouldPersistTaps="handled"
-      {...props}
+      {...listProps}
     />
   );
 }

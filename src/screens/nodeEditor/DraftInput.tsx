@@ -26,10 +26,13 @@ export function DraftInput({ field, ...inputProps }: DraftInputProps): ReactElem
   }, [isActive]);
 
   function handleChangeText(text: string): void {
-    const { activeField, selection, reportSelection } = cursor.getState();
+    const { activeField, selection, reportSelection, moveCursor } = cursor.getState();
     // A request for the position that the cursor already had produces no selection event to end it.
     if (activeField === field) reportSelection(field, selection);
-    setFieldText(field, text, 'typing');
+    const isAccepted = setFieldText(field, text, 'typing');
+    // The selection event of a rejected edit follows in the same task, so the cursor returns after it.
+    if (!isAccepted && activeField === field)
+      queueMicrotask(() => moveCursor(field, selection.endIndex));
   }
 
   return (

@@ -83,7 +83,7 @@ export function EditorHeader({ isEditing, onFind }: EditorHeaderProps): ReactEle
               icon={Undo}
               label={EDITOR_STRINGS.undoEdit}
               disabled={!canUndo}
-              onPress={draft.getState().undoEdit}
+              onPress={session.undoEdit}
             />
           )}
           {showsHistory && (
@@ -91,7 +91,7 @@ export function EditorHeader({ isEditing, onFind }: EditorHeaderProps): ReactEle
               icon={Redo}
               label={EDITOR_STRINGS.redoEdit}
               disabled={!canRedo}
-              onPress={draft.getState().redoEdit}
+              onPress={session.redoEdit}
             />
           )}
           {!isEditing && (

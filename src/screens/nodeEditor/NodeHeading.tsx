@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Chip, CHIP_GROUP_STYLE } from '../../components/controls/Chip';
@@ -33,6 +33,8 @@ export const NodeHeading = memo(function NodeHeading(): ReactElement {
   const title = useDraftContent('title');
   const keywords = useNodeKeywords(node.id);
   const isEditingTitle = useStore(session.cursor, (state) => state.activeField === 'title');
+  // The input stays mounted until a checklist item has the focus, which keeps the keyboard open.
+  const wasEditingTitle = useDeferredValue(isEditingTitle);
   const openKeywordEditor = (): void => openOverlay(<KeywordEditor nodeIds={[node.id]} />);
 
   return (
@@ -49,7 +51,7 @@ export const NodeHeading = memo(function NodeHeading(): ReactElement {
       <View style={styles.titleRow}>
         {node.iconId !== null && imagePath === null && <NodeTile node={node} />}
         <View style={styles.title}>
-          {isEditingTitle ? (
+          {isEditingTitle || wasEditingTitle ? (
             <TitleInput />
           ) : (
             <TouchTarget

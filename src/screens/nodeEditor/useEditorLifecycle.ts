@@ -13,10 +13,12 @@ export function useEditorLifecycle({
   const [session] = useState(() => createEditorSession(stores, nodeId, newNote));
 
   useLayoutEffect(() => {
+    // After unlocking, the editor can mount below another screen.
+    if (!startsEditing || !navigation.isFocused()) return;
     // Opening an existing list must not append an item to it.
     const { isList, history } = session.draft.getState();
-    if (startsEditing && (!isList || history.current.body === '')) session.startEditing();
-  }, [session, startsEditing]);
+    if (!isList || history.current.body === '') session.startEditing();
+  }, [navigation, session, startsEditing]);
 
   useEffect(() => {
     const { saveDraft, clearHistory } = session.draft.getState();

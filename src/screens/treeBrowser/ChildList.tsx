@@ -43,6 +43,7 @@ export const ChildList = memo(function ChildList({
     <DraggableList
       {...listProps}
       data={childIds as string[]}
+      dragEnabled={isDraggable}
       keyExtractor={(childId) => childId}
       renderItem={({ item, index }) => (
         <ChildRow

@@ -22,8 +22,10 @@ export interface ChecklistActions {
   addItem: () => void;
   /** Line breaks in text start new items, and the cursor follows into the last of them. */
   changeItemText: (key: number, text: string, editKind: EditKind) => boolean;
-  /** Editing continues in the item displayed before it. */
-  removeItem: (key: number, listSort: ListSort) => void;
+  splitActiveItem: () => void;
+  /** Editing continues in the item displayed before key, or ends when there is none. */
+  moveCursorToPreviousItem: (key: number, listSort: ListSort) => void;
+  removeItem: (key: number) => void;
   toggleItem: (key: number) => void;
   moveItem: (key: number, offset: number) => void;
   uncheckAllItems: () => void;
@@ -60,8 +62,22 @@ export function createChecklistActions(
     });
   }
 
+  function changeItemText(key: number, text: string, editKind: EditKind): boolean {
+    const previousText = getItems().find((item) => item.key === key)?.text ?? '';
+    const lengthAfterCursor = Math.max(
+      0,
+      previousText.length - cursor.getState().selection.endIndex,
+    );
+    const { items, activeItem } = setItemText(getItems(), key, text);
+    if (activeItem === undefined || !setItems(items, editKind)) return false;
+    if (activeItem.key !== key)
+      moveCursor(activeItem.key, Math.max(0, activeItem.text.length - lengthAfterCursor));
+    return true;
+  }
+
   return {
     sortItems,
+    changeItemText,
 
     addItem: () => {
       const lastItem = getItems().at(-1);
@@ -73,24 +89,25 @@ export function createChecklistActions(
       if (activeItem !== undefined && setItems(items, 'typing')) moveCursor(activeItem.key, 0);
     },
 
-    changeItemText: (key, text, editKind) => {
-      const previousText = getItems().find((item) => item.key === key)?.text ?? '';
-      const lengthAfterCursor = Math.max(
-        0,
-        previousText.length - cursor.getState().selection.endIndex,
-      );
-      const { items, activeItem } = setItemText(getItems(), key, text);
-      if (activeItem === undefined || !setItems(items, editKind)) return false;
-      if (activeItem.key !== key)
-        moveCursor(activeItem.key, Math.max(0, activeItem.text.length - lengthAfterCursor));
-      return true;
+    // An autocorrection and the Enter that accepts it arrive without a render in between, so the
+    // text comes from the draft and not from the input's props.
+    splitActiveItem: () => {
+      const { activeField, selection } = cursor.getState();
+      const activeItem = getItems().find((item) => item.key === activeField);
+      if (activeItem === undefined) return;
+      const textBefore = activeItem.text.slice(0, selection.startIndex);
+      const textAfter = activeItem.text.slice(selection.endIndex);
+      changeItemText(activeItem.key, `${textBefore}\n${textAfter}`, 'command');
     },
 
-    removeItem: (key, listSort) => {
+    moveCursorToPreviousItem: (key, listSort) => {
       const displayedItems = sortItems(getItems(), listSort);
       const previousItem = displayedItems[displayedItems.findIndex((item) => item.key === key) - 1];
       if (previousItem === undefined) clearCursor();
       else moveCursor(previousItem.key, previousItem.text.length);
+    },
+
+    removeItem: (key) => {
       setItems(
         getItems().filter((item) => item.key !== key),
         'command',

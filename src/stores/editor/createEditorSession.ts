@@ -21,6 +21,8 @@ export interface EditorSession {
   finishEditing: () => void;
   /** Also creates a blank new note, for sheets and screens that read the node from the tree. */
   storeNode: () => void;
+  undoEdit: () => void;
+  redoEdit: () => void;
   toggleListMode: () => void;
   toggleVoiceInput: () => void;
 }
@@ -59,7 +61,7 @@ export function createEditorSession(
     voice.getState().stopListening();
     const { activeField, clearCursor } = cursor.getState();
     if (typeof activeField === 'number' && getFieldText(activeField) === '')
-      checklistActions.removeItem(activeField, 'manual');
+      checklistActions.removeItem(activeField);
     clearCursor();
     draft.getState().saveDraft();
   }
@@ -77,6 +79,20 @@ export function createEditorSession(
     // A dictated line break has already moved the cursor into a new item.
     if (isInserted && cursor.getState().activeField === activeField)
       moveCursor(activeField, cursorIndex);
+  }
+
+  /**
+   * Keeps the cursor's distance from the end of the text. When the app replaces the text, iOS moves
+   * the cursor without a selection event, which would leave the stored selection stale.
+   */
+  function applyHistoryStep(changeDraft: () => void): void {
+    const { activeField, selection, moveCursor } = cursor.getState();
+    const previousText = getFieldText(activeField) ?? '';
+    const lengthAfterCursor = previousText.slice(selection.endIndex).length;
+    changeDraft();
+    const text = getFieldText(activeField);
+    if (activeField === null || text === undefined || text === previousText) return;
+    moveCursor(activeField, Math.max(0, text.length - lengthAfterCursor));
   }
 
   function storeNode(): void {
@@ -116,6 +132,8 @@ export function createEditorSession(
     startEditing,
     finishEditing,
     storeNode,
+    undoEdit: () => applyHistoryStep(draft.getState().undoEdit),
+    redoEdit: () => applyHistoryStep(draft.getState().redoEdit),
     toggleListMode,
     toggleVoiceInput,
   };

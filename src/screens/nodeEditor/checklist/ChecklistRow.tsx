@@ -20,6 +20,7 @@ interface ChecklistRowProps {
   item: ChecklistItem;
   listSort: ListSort;
   isActive: boolean;
+  isDraggable: boolean;
   matchRanges?: readonly MatchRange[];
 }
 
@@ -27,6 +28,7 @@ export const ChecklistRow = memo(function ChecklistRow({
   item,
   listSort,
   isActive,
+  isDraggable,
   matchRanges,
 }: ChecklistRowProps): ReactElement {
   const { key, text, isChecked } = item;
@@ -34,9 +36,8 @@ export const ChecklistRow = memo(function ChecklistRow({
   const { cursor, checklistActions } = useEditorSession();
   const isLifted = useIsActive();
   const isMotionReduced = useReducedMotion();
-  const { onLongPress, delayLongPress, ...moveActionProps } = useDragHandle(
-    listSort === 'manual',
-    (offset) => checklistActions.moveItem(key, offset),
+  const { onLongPress, delayLongPress, ...moveActionProps } = useDragHandle(isDraggable, (offset) =>
+    checklistActions.moveItem(key, offset),
   );
   // The input stays mounted until the next one has the focus, or the keyboard would close and reopen.
   const wasActive = useDeferredValue(isActive);

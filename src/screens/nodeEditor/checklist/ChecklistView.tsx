@@ -31,6 +31,8 @@ export function ChecklistView(findProps: FindProps): ReactElement {
   const { findState, matchRangesByKey, currentMatchKey } = useChecklistMatches(items, findProps);
   const activeField = useStore(session.cursor, (state) => state.activeField);
   const { scrollToIndex, listProps } = useScrollToIndex<Row>();
+  // The drag gesture would cancel the long press that selects or pastes text in an input.
+  const isDraggable = listSort === 'manual' && activeField === null;
 
   const rows = useMemo(() => {
     const firstCheckedIndex =
@@ -54,6 +56,7 @@ export function ChecklistView(findProps: FindProps): ReactElement {
       <DraggableList
         {...listProps}
         data={rows}
+        dragEnabled={isDraggable}
         keyExtractor={(row) => String(row.key)}
         renderItem={({ item: row }) =>
           row.key === 'add' ? (
@@ -63,6 +66,7 @@ export function ChecklistView(findProps: FindProps): ReactElement {
               item={row}
               listSort={listSort}
               isActive={row.key === activeField}
+              isDraggable={isDraggable}
               matchRanges={matchRangesByKey.get(row.key)}
             />
           )

@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, type TextInputKeyPressEvent } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
 import type { ChecklistItem } from '../../../domain/checklist';
 import type { ListSort } from '../../../domain/treeNode';
@@ -10,6 +11,9 @@ import { DraftInput } from '../DraftInput';
 import { useEditorSession } from '../useEditorSession';
 import { CHECKLIST_STYLES } from './checklistStyles';
 
+// An Android keyboard that is composing a word reports Backspace after the change that it caused.
+const KEY_EVENT_LAG_MS = Platform.OS === 'android' ? 80 : 0;
+
 interface ItemInputProps {
   item: ChecklistItem;
   listSort: ListSort;
@@ -17,16 +21,25 @@ interface ItemInputProps {
 
 export function ItemInput({ item: { key, text }, listSort }: ItemInputProps): ReactElement {
   const colors = useColorTokens();
-  const { cursor, checklistActions } = useEditorSession();
-  const removeItem = (): void => checklistActions.removeItem(key, listSort);
+  const { checklistActions } = useEditorSession();
+  const changedAtMsRef = useRef(-Infinity);
+  const [isRemovalPending, setIsRemovalPending] = useState(false);
 
-  function splitAtCursor(): void {
-    const { startIndex, endIndex } = cursor.getState().selection;
-    checklistActions.changeItemText(
-      key,
-      `${text.slice(0, startIndex)}\n${text.slice(endIndex)}`,
-      'command',
-    );
+  // Unmounting a focused input closes the keyboard, so the previous item takes the focus first.
+  useEffect(() => {
+    if (isRemovalPending) checklistActions.removeItem(key);
+  }, [checklistActions, isRemovalPending, key]);
+
+  function removeItem(): void {
+    checklistActions.moveCursorToPreviousItem(key, listSort);
+    setIsRemovalPending(true);
+  }
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    const belongsToLastChange = performance.now() - changedAtMsRef.current < KEY_EVENT_LAG_MS;
+    if (event.nativeEvent.key !== 'Backspace' || text !== '' || belongsToLastChange) return;
+    event.preventDefault();
+    removeItem();
   }
 
   return (
@@ -41,12 +54,11 @@ export function ItemInput({ item: { key, text }, listSort }: ItemInputProps): Re
         returnKeyType="next"
         submitBehavior="submit"
         style={CHECKLIST_STYLES.text}
-        onSubmitEditing={splitAtCursor}
-        onKeyPress={(event) => {
-          if (event.nativeEvent.key !== 'Backspace' || text !== '') return;
-          event.preventDefault();
-          removeItem();
+        onChange={() => {
+          changedAtMsRef.current = performance.now();
         }}
+        onKeyPress={handleKeyPress}
+        onSubmitEditing={checklistActions.splitActiveItem}
       />
       <IconButton
         icon={X}
