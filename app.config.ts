@@ -8,6 +8,7 @@ import { withLaunchIntentHandling } from './plugins/withLaunchIntentHandling';
 import { withOfflineRelease } from './plugins/withOfflineRelease';
 import { withPermissionLimits } from './plugins/withPermissionLimits';
 import { withShareExtensionName } from './plugins/withShareExtensionName';
+import { withTransientWidgetConfiguration } from './plugins/withTransientWidgetConfiguration';
 
 const APPLICATION_ID = 'app.fernfold';
 const BRAND_COLOR = '#007AFF';
@@ -134,6 +135,7 @@ const LOCAL_PLUGINS = [
   withOfflineRelease,
   withPermissionLimits,
   withShareExtensionName,
+  withTransientWidgetConfiguration,
 ];
 
 export default LOCAL_PLUGINS.reduce((result, applyPlugin) => applyPlugin(result), config);

@@ -14,7 +14,7 @@ export function App({ services, stores }: AppRootProps): ReactElement {
   useEffect(() => (isLoaded ? startMaintenance(stores) : undefined), [stores, isLoaded]);
 
   return (
-    <AppProviders services={services} stores={stores}>
+    <AppProviders isMainRoot services={services} stores={stores}>
       <AppNavigator savedStateRef={navigationStateRef} />
     </AppProviders>
   );

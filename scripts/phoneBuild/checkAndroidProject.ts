@@ -47,6 +47,11 @@ export async function checkAndroidProject(sourceDirectory: string): Promise<void
     assert.ok(intentFilters.includes(expectedFilter), `Missing intent filter "${expectedFilter}"`);
   }
 
+  const noHistoryActivityNames = activity
+    .filter(({ $ }) => $['android:noHistory'] === 'true')
+    .map(({ $ }) => $['android:name']);
+  assert.deepEqual(noHistoryActivityNames, ['.WidgetConfigurationActivity']);
+
   const widgetProvider = readFileSync(
     path.join(sourceDirectory, 'main/res/xml/widgetprovider_notes.xml'),
     'utf8',

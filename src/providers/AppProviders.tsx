@@ -17,11 +17,18 @@ export interface AppRootProps {
 }
 
 interface AppProvidersProps extends AppRootProps {
+  /** False in the widget configuration root. */
+  isMainRoot?: boolean;
   /** Mounted only while the notes are loaded and unlocked. */
   children: ReactNode;
 }
 
-export function AppProviders({ services, stores, children }: AppProvidersProps): ReactElement {
+export function AppProviders({
+  services,
+  stores,
+  isMainRoot = false,
+  children,
+}: AppProvidersProps): ReactElement {
   useEffect(() => void stores.startup.getState().loadApp(), [stores]);
 
   return (
@@ -31,7 +38,7 @@ export function AppProviders({ services, stores, children }: AppProvidersProps):
           <ServicesContext value={services}>
             <AppStoresContext value={stores}>
               <AppearanceProvider>
-                <LockGate>
+                <LockGate canConfirmOwner={isMainRoot}>
                   <OverlayHost>
                     <StartupGate>{children}</StartupGate>
                   </OverlayHost>

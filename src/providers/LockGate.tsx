@@ -11,11 +11,12 @@ import { LOCK_STRINGS } from '../strings/lockStrings';
 import { LoadingScreen } from './LoadingScreen';
 
 interface LockGateProps {
+  canConfirmOwner: boolean;
   children: ReactNode;
 }
 
 /** Mounts its children only while the app is unlocked. */
-export function LockGate({ children }: LockGateProps): ReactElement {
+export function LockGate({ canConfirmOwner, children }: LockGateProps): ReactElement {
   const { services, lock, notices } = useAppStores();
   const { status, hasPassword, isContentCovered } = useStore(lock);
   const colors = useColorTokens();
@@ -30,7 +31,7 @@ export function LockGate({ children }: LockGateProps): ReactElement {
 
   if (isLoading) return <LoadingScreen />;
   if (status === 'locked') return <LockScreen />;
-  if (status !== 'unlocked') return <CredentialRecoveryScreen />;
+  if (status !== 'unlocked') return <CredentialRecoveryScreen canConfirmOwner={canConfirmOwner} />;
   return (
     <>
       <View aria-hidden={isContentCovered} collapsable={false} style={styles.content}>

@@ -8,19 +8,38 @@ import { BrandHeading } from '../../components/layout/BrandHeading';
 import { StandalonePage } from '../../components/layout/StandalonePage';
 import { PasswordForm } from '../../components/password/PasswordForm';
 import { ErrorText } from '../../components/text/ErrorText';
+import { formatAppLink } from '../../domain/appLink';
 import { useAppStores } from '../../hooks/useAppStores';
 import { COMMON_STRINGS } from '../../strings/commonStrings';
+import { EDITOR_STRINGS } from '../../strings/editorStrings';
 import { LOCK_STRINGS } from '../../strings/lockStrings';
+import { WIDGET_STRINGS } from '../../strings/widgetStrings';
+
+interface CredentialRecoveryScreenProps {
+  /**
+   * When false, the screen opens the app instead. Up to Android 10 the screen-lock prompt is an
+   * activity, and the widget configuration activity finishes behind it without receiving its result.
+   */
+  canConfirmOwner: boolean;
+}
 
 /** Shows in place of the lock screen when the stored credential is unreadable or lost. */
-export function CredentialRecoveryScreen(): ReactElement {
-  const { lock, startup } = useAppStores();
+export function CredentialRecoveryScreen({
+  canConfirmOwner,
+}: CredentialRecoveryScreenProps): ReactElement {
+  const { services, lock, startup } = useAppStores();
   const { status, confirmOwner } = useStore(lock);
-  const [isOwnerRejected, setIsOwnerRejected] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function requestConfirmation(): Promise<void> {
     const isConfirmed = await confirmOwner().catch(() => false);
-    setIsOwnerRejected(!isConfirmed);
+    setErrorMessage(isConfirmed ? null : LOCK_STRINGS.ownerNotConfirmed);
+  }
+
+  function openApp(): void {
+    services.linkOpener
+      .openUrl(formatAppLink({ type: 'list' }))
+      .catch(() => setErrorMessage(EDITOR_STRINGS.linkFailed));
   }
 
   return (
@@ -44,11 +63,15 @@ export function CredentialRecoveryScreen(): ReactElement {
           title={LOCK_STRINGS.lostTitle}
           message={LOCK_STRINGS.lost}
         >
-          <ActionButton
-            label={LOCK_STRINGS.confirmOwner}
-            onPress={() => void requestConfirmation()}
-          />
-          {isOwnerRejected && <ErrorText message={LOCK_STRINGS.ownerNotConfirmed} />}
+          {canConfirmOwner ? (
+            <ActionButton
+              label={LOCK_STRINGS.confirmOwner}
+              onPress={() => void requestConfirmation()}
+            />
+          ) : (
+            <ActionButton label={WIDGET_STRINGS.shortOpenHint} onPress={openApp} />
+          )}
+          {errorMessage !== null && <ErrorText message={errorMessage} />}
         </EmptyPlaceholder>
       )}
       {status === 'ownerConfirmed' && (
