@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 
 const RETRY_DELAY_MS = 50;
+// Counts only the attempts since a further row was measured, so a slow phone still reaches the row.
 const MAX_ATTEMPT_COUNT = 200;
 
 interface IndexScroller<Item> {
@@ -16,6 +17,7 @@ interface IndexScroller<Item> {
 export function useScrollToIndex<Item>(): IndexScroller<Item> {
   const listRef = useRef<FlatList<Item>>(null);
   const requestRef = useRef({ index: 0, viewPosition: 0, attemptCount: 0 });
+  const highestMeasuredIndexRef = useRef(0);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const cancelScroll = useCallback(() => clearTimeout(timerRef.current), []);
@@ -45,7 +47,10 @@ export function useScrollToIndex<Item>(): IndexScroller<Item> {
     listProps: {
       ref: listRef,
       onTouchStart: cancelScroll,
-      onScrollToIndexFailed: ({ index, averageItemLength }) => {
+      onScrollToIndexFailed: ({ index, averageItemLength, highestMeasuredFrameIndex }) => {
+        if (highestMeasuredFrameIndex > highestMeasuredIndexRef.current)
+          requestRef.current.attemptCount = 0;
+        highestMeasuredIndexRef.current = highestMeasuredFrameIndex;
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
         if (requestRef.current.attemptCount < MAX_ATTEMPT_COUNT) scheduleAttempt();
       },
