@@ -28,6 +28,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testMatch: 'screenshots/*.spec.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'benchmark/screens', timeout: 1_200_000 },
   ],
   webServer: PREVIEW_URL === undefined ? PRODUCTION_PREVIEW : undefined,
 });

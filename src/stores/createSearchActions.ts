@@ -5,12 +5,13 @@ import {
   type SearchIndex,
 } from '../domain/search/searchIndex';
 import { searchNodes, type SearchRequest } from '../domain/search/searchNodes';
+import type { TimeSlicer } from '../domain/timeSlicer';
 import type { CoreStores } from './createCoreStores';
 
 export interface SearchActions {
   runSearch: (request: SearchRequest) => Promise<SearchEntry[]>;
   /** Builds the index ahead of the first keystroke. */
-  prepareIndex: () => void;
+  prepareIndex: (slicer: TimeSlicer) => Promise<void>;
 }
 
 export function createSearchActions({ tree, createSlicer }: CoreStores): SearchActions {
@@ -26,6 +27,6 @@ export function createSearchActions({ tree, createSlicer }: CoreStores): SearchA
 
   return {
     runSearch: (request) => searchNodes(tree.getState().notebook, getSearchIndex(), request),
-    prepareIndex: () => void getSearchIndex().getEntries(),
+    prepareIndex: (slicer) => getSearchIndex().buildFilters(slicer),
   };
 }

@@ -81,7 +81,7 @@ function computeNoteTokens(noteColors: NoteColors, themeScheme: ColorScheme): Co
   };
 }
 
-/** The tokens for everything that is drawn on a node's background. docs/design.md has the rules. */
+/** The tokens for everything that is drawn on a node's background. LOOK.md has the rules. */
 export function resolveNoteColors(noteColors: NoteColors, themeScheme: ColorScheme): ColorTokens {
   const key = `${themeScheme}${noteColors.textColor}${noteColors.bgColor}`;
   const tokens = resolvedTokensByKey.get(key) ?? computeNoteTokens(noteColors, themeScheme);

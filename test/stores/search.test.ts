@@ -93,7 +93,7 @@ describe('in a small notebook', () => {
         { title: 'Photo', body: '[x] jam', imagePath: 'images/a.jpg', keywords: ['a'] },
       ],
     });
-    app.searchActions.prepareIndex();
+    await app.searchActions.prepareIndex(eagerSlicer);
   });
 
   test.each([
@@ -130,3 +130,16 @@ describe('in a small notebook', () => {
     expect(await searchIds(app, 'open')).toEqual(['Open']);
   });
 });
+
+test.each(['brulee', 'yolks creme', '麻婆豆腐', 'e'])(
+  '"%s" still matches once the trigram filters are built',
+  async (query) => {
+    const app = await launchStores({
+      notes: [{ id: 'note', title: 'Crème brûlée', body: '5 yolks, 麻婆豆腐' }],
+    });
+
+    await app.searchActions.prepareIndex(eagerSlicer);
+
+    expect(await searchIds(app, query)).toEqual(['note']);
+  },
+);

@@ -1,8 +1,6 @@
 import { alignToCodePoint, type TextRange } from '../textRange';
 import { foldText } from './foldText';
 
-const STEP_LENGTHS = [512, 64, 8, 1];
-
 /**
  * Folding changes lengths, so an index in the folded text is not an index in the original. The
  * returned function converts ranges, which must be passed in ascending order.
@@ -11,16 +9,17 @@ export function createRangeUnfolder(text: string): (foldedRange: TextRange) => T
   let textIndex = 0;
   let foldedIndex = 0;
 
+  // Most text keeps its length when folded, so the first step usually reaches the target. A step
+  // that passes it is halved. Single steps at the target take in the last character's accents.
   function advanceCursor(targetFoldedIndex: number): void {
-    for (const stepLength of STEP_LENGTHS) {
-      // Single steps also run at the target, to pass the accents of the last character.
-      while (
-        textIndex < text.length &&
-        (stepLength === 1 || foldedIndex + stepLength <= targetFoldedIndex)
-      ) {
-        const nextTextIndex = alignToCodePoint(text, textIndex + stepLength);
-        const nextFoldedIndex = foldedIndex + foldText(text.slice(textIndex, nextTextIndex)).length;
-        if (nextFoldedIndex > targetFoldedIndex) break;
+    let maxStepLength = Infinity;
+    while (textIndex < text.length && maxStepLength >= 1) {
+      const stepLength = Math.max(1, Math.min(maxStepLength, targetFoldedIndex - foldedIndex));
+      const nextTextIndex = alignToCodePoint(text, textIndex + stepLength);
+      const nextFoldedIndex = foldedIndex + foldText(text.slice(textIndex, nextTextIndex)).length;
+      if (nextFoldedIndex > targetFoldedIndex) {
+        maxStepLength = Math.floor(stepLength / 2);
+      } else {
         textIndex = nextTextIndex;
         foldedIndex = nextFoldedIndex;
       }

@@ -6,17 +6,21 @@ import { mergeInSlices, sortInSlices } from '../sortInSlices';
 import { forEachInSlices, type TimeSlicer } from '../timeSlicer';
 import type { TreeNode } from '../treeNode';
 import { foldText } from './foldText';
+import { buildTrigramFilter, type TrigramFilter } from './trigramFilter';
 
 export interface SearchEntry {
   readonly node: TreeNode;
   readonly foldedTitle: string;
   /** Null until a search first needs it. */
   foldedBody: string | null;
+  /** Null until buildFilters reaches this entry. A search is slower without it, but as correct. */
+  trigramFilter: TrigramFilter | null;
 }
 
 export interface SearchIndex {
   /** An entry for every node, most recently modified first. */
   getEntries: () => Promise<readonly SearchEntry[]>;
+  buildFilters: (slicer: TimeSlicer) => Promise<void>;
 }
 
 export function getFoldedBody(entry: SearchEntry): string {
@@ -47,7 +51,12 @@ export function createSearchIndex(notebook: Notebook, createSlicer: () => TimeSl
     await forEachInSlices(nodesById.values(), slicer, (node) => {
       if (indexedNodes.has(node)) return;
       indexedNodes.add(node);
-      newEntries.push({ node, foldedTitle: foldText(getDisplayTitle(node)), foldedBody: null });
+      newEntries.push({
+        node,
+        foldedTitle: foldText(getDisplayTitle(node)),
+        foldedBody: null,
+        trigramFilter: null,
+      });
     });
 
     const sortedEntries = await sortInSlices(newEntries, compareByRecency, slicer);
@@ -56,13 +65,20 @@ export function createSearchIndex(notebook: Notebook, createSlicer: () => TimeSl
     runningUpdate = null;
   }
 
-  return {
-    getEntries: async () => {
-      while (indexedRevision !== notebook.revision) {
-        runningUpdate ??= updateEntries();
-        await runningUpdate;
-      }
-      return entries;
-    },
-  };
+  async function getEntries(): Promise<readonly SearchEntry[]> {
+    while (indexedRevision !== notebook.revision) {
+      runningUpdate ??= updateEntries();
+      await runningUpdate;
+    }
+    return entries;
+  }
+
+  async function buildFilters(slicer: TimeSlicer): Promise<void> {
+    for (const entry of await getEntries()) {
+      entry.trigramFilter ??= buildTrigramFilter(`${entry.foldedTitle}\n${getFoldedBody(entry)}`);
+      if (slicer.isSliceOver()) await slicer.yieldToUi();
+    }
+  }
+
+  return { getEntries, buildFilters };
 }

@@ -3,12 +3,14 @@ import type { TimeSlicer } from '../timeSlicer';
 import { includesAllTerms } from './foldText';
 import { createFilterPredicate, type SearchFilters } from './searchFilters';
 import { getFoldedBody, type SearchEntry, type SearchIndex } from './searchIndex';
+import { hashTrigrams, mayContainTrigrams } from './trigramFilter';
 
 export const FIRST_PAGE_SIZE = 20;
 
 // The clock is read after this much text, not after each entry, where it would dominate the scan.
 const CHARACTERS_PER_DEADLINE_CHECK = 32_000;
 const ENTRY_COST_IN_CHARACTERS = 64;
+const SKIPPED_ENTRIES_PER_DEADLINE_CHECK = 1024;
 
 export interface SearchRequest {
   /** From parseSearchTerms. Each must occur in the title or the body. */
@@ -23,15 +25,10 @@ export function isTitleMatch(entry: SearchEntry, terms: readonly string[]): bool
   return includesAllTerms(entry.foldedTitle, terms);
 }
 
-function isBodyMatch(entry: SearchEntry, terms: readonly string[]): boolean {
-  let needsBody = false;
-  for (let index = 0; index < terms.length; index += 1) {
-    const term = terms[index] as string;
-    if (entry.foldedTitle.includes(term)) continue;
-    if (!getFoldedBody(entry).includes(term)) return false;
-    needsBody = true;
-  }
-  return needsBody;
+function isTextMatch(entry: SearchEntry, terms: readonly string[]): boolean {
+  return terms.every(
+    (term) => entry.foldedTitle.includes(term) || getFoldedBody(entry).includes(term),
+  );
 }
 
 /** Title matches come first; within each group, the most recently modified. */
@@ -42,21 +39,40 @@ export async function searchNodes(
 ): Promise<SearchEntry[]> {
   const entries = await searchIndex.getEntries();
   const passesFilters = await createFilterPredicate(notebook, filters, slicer);
+  const trigramHashes = terms.flatMap(hashTrigrams);
   const results: SearchEntry[] = [];
+  const bodyCandidates: SearchEntry[] = [];
   let scannedLength = 0;
 
-  for (const isMatch of [isTitleMatch, isBodyMatch]) {
-    for (let index = 0; index < entries.length; index += 1) {
-      const entry = entries[index] as SearchEntry;
-      if (isMatch(entry, terms) && (passesFilters === null || passesFilters(entry.node))) {
-        results.push(entry);
-        if (results.length === FIRST_PAGE_SIZE) onFirstPage([...results]);
-      }
-      scannedLength += ENTRY_COST_IN_CHARACTERS + entry.node.body.length;
-      if (scannedLength < CHARACTERS_PER_DEADLINE_CHECK) continue;
-      scannedLength = 0;
-      if (slicer.isSliceOver()) await slicer.yieldToUi();
-    }
+  /** Returns whether the entry completed the first page. */
+  function addResult(entry: SearchEntry): boolean {
+    if (passesFilters !== null && !passesFilters(entry.node)) return false;
+    results.push(entry);
+    if (results.length !== FIRST_PAGE_SIZE) return false;
+    onFirstPage([...results]);
+    return true;
+  }
+
+  function isSliceOverAfter(entry: SearchEntry): boolean {
+    scannedLength += ENTRY_COST_IN_CHARACTERS + entry.node.body.length;
+    if (scannedLength < CHARACTERS_PER_DEADLINE_CHECK) return false;
+    scannedLength = 0;
+    return slicer.isSliceOver();
+  }
+
+  for (let index = 0; index < entries.length; index += 1) {
+    if (index % SKIPPED_ENTRIES_PER_DEADLINE_CHECK === 0 && slicer.isSliceOver())
+      await slicer.yieldToUi();
+    const entry = entries[index] as SearchEntry;
+    if (entry.trigramFilter !== null && !mayContainTrigrams(entry.trigramFilter, trigramHashes))
+      continue;
+    const matchesTitle = isTitleMatch(entry, terms);
+    if (!matchesTitle) bodyCandidates.push(entry);
+    if ((matchesTitle && addResult(entry)) || isSliceOverAfter(entry)) await slicer.yieldToUi();
+  }
+  for (const entry of bodyCandidates) {
+    if ((isTextMatch(entry, terms) && addResult(entry)) || isSliceOverAfter(entry))
+      await slicer.yieldToUi();
   }
   return results;
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/controls/SearchField';
 import { EmptyPlaceholder } from '../../components/feedback/EmptyPlaceholder';
@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { SearchFilters } from '../../domain/search/searchFilters';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useSearchResults } from '../../hooks/useSearchResults';
+import { useSlicedResult } from '../../hooks/useSlicedResult';
 import { SEARCH_STRINGS } from '../../strings/searchStrings';
 import { PAGE_MARGIN, SPACING_SCALE } from '../../theme/layoutTokens';
 import type { AppScreenProps } from '../AppRouteParams';
@@ -31,7 +32,7 @@ export function SearchScreen({ route }: AppScreenProps<'Search'>): ReactElement 
   const isFocused = useIsFocused();
   const results = useSearchResults(query, filters, hasCriteria && isFocused);
 
-  useEffect(() => searchActions.prepareIndex(), [searchActions]);
+  useSlicedResult(isFocused ? searchActions.prepareIndex : null);
 
   return (
     <ScreenFrame>
