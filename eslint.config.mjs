@@ -64,6 +64,7 @@ export default defineConfig(
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
+      curly: ['error', 'multi-line', 'consistent'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],

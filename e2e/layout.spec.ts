@@ -14,14 +14,12 @@ for (const stateName of Object.keys(SCREEN_STATES)) {
   }) => {
     await openScreenState(page, stateName);
 
-    const controls = await page
-      .locator(CONTROL_SELECTOR)
-      .evaluateAll((elements) =>
-        elements.map(({ ariaLabel, offsetWidth, offsetHeight }) => ({
-          label: ariaLabel,
-          size: Math.min(offsetWidth, offsetHeight),
-        })),
-      );
+    const controls = await page.locator(CONTROL_SELECTOR).evaluateAll((elements) =>
+      elements.map(({ ariaLabel, offsetWidth, offsetHeight }) => ({
+        label: ariaLabel,
+        size: Math.min(offsetWidth, offsetHeight),
+      })),
+    );
 
     expect(controls.filter(({ label, size }) => !label || size < MIN_TOUCH_SIZE)).toEqual([]);
   });

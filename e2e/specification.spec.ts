@@ -1,21 +1,13 @@
 import { expect, test } from '@playwright/test';
 import {
   createFolder,
+  createNote,
   getControl,
-  getField,
-  goBack,
   openScenario,
   pressButtons,
   restartApp,
-  selectMenuItem,
   startDrag,
 } from './support/pageActions';
-
-async function createNote(page, title) {
-  await selectMenuItem(page, 'Add', 'New note');
-  await getField(page, 'Title').fill(title);
-  await goBack(page);
-}
 
 test.beforeEach(({ page }) => openScenario(page, 'fresh'));
 

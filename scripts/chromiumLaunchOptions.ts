@@ -11,8 +11,9 @@ function findChromium(): string {
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
   );
   const executablePath = CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
-  if (executablePath === undefined)
+  if (executablePath === undefined) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
   return executablePath;
 }
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
+import { getChromiumLaunchOptions } from './chromiumLaunchOptions';
 
 interface AssetDefinition {
   readonly name: string;
@@ -52,10 +53,8 @@ function defineAssets(): AssetDefinition[] {
   ];
 }
 
-async function renderAssets(chromiumPath = '/usr/bin/chromium'): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: chromiumPath,
-  });
+async function renderAssets(): Promise<void> {
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage();
     const pageCss = createPageCss();
@@ -69,4 +68,4 @@ async function renderAssets(chromiumPath = '/usr/bin/chromium'): Promise<void> {
   }
 }
 
-void renderAssets(process.argv[2]);
+void renderAssets();

@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { TouchTarget } from '../../src/components/controls/TouchTarget';
 import { AppText } from '../../src/components/text/AppText';
 import { ColorTokensContext, useColorTokens } from '../../src/hooks/useColorTokens';
-import type { MenuItem, PopupMenuProps } from '../../src/services/PopupMenu';
+import type { MenuAction, MenuItem, PopupMenuProps } from '../../src/services/PopupMenu';
 import { COLOR_TOKENS } from '../../src/theme/colorTokens';
 import {
   CORNER_RADII,
@@ -18,10 +18,16 @@ import {
 export function FakePopupMenu({ label, items, children }: PopupMenuProps): ReactElement {
   const colors = COLOR_TOKENS[useColorTokens().scheme];
   const [openItems, setOpenItems] = useState<readonly MenuItem[] | null>(null);
+  const [selectedAction, setSelectedAction] = useState<MenuAction | null>(null);
+
+  // A closing Modal takes the focus back, so the action runs after it has closed.
+  useEffect(() => {
+    selectedAction?.onSelect();
+  }, [selectedAction]);
 
   function selectItem(item: MenuItem): void {
     setOpenItems('actions' in item ? item.actions : null);
-    if ('onSelect' in item) item.onSelect();
+    if ('onSelect' in item) setSelectedAction({ ...item });
   }
 
   function renderItem(item: MenuItem): ReactElement {

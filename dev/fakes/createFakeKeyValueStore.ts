@@ -23,10 +23,11 @@ export function createFakeKeyValueStore(
     computeResult: () => Result,
   ): Promise<Result> {
     return callAsynchronously(() => {
-      if (keys.length > MAX_KEYS_PER_CALL)
+      if (keys.length > MAX_KEYS_PER_CALL) {
         throw new Error(
           `${operationName} received ${keys.length} keys, over the limit of ${MAX_KEYS_PER_CALL}`,
         );
+      }
       conditions.beforeOperation(operationName, keys.join());
       return computeResult();
     });

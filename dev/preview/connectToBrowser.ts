@@ -41,8 +41,9 @@ function addObjectUrls(files: FileStore, { disk }: FakeDevice): FileStore {
       const uri = files.getUri(path);
       const bytes = disk.filesByUri.get(uri);
       if (bytes === undefined) return uri;
-      if (!objectUrlsByBytes.has(bytes))
+      if (!objectUrlsByBytes.has(bytes)) {
         objectUrlsByBytes.set(bytes, URL.createObjectURL(new Blob([bytes.slice()])));
+      }
       return `${objectUrlsByBytes.get(bytes)}#${uri}`;
     },
   };

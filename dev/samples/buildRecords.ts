@@ -38,7 +38,8 @@ export function buildRecords(fixtures: readonly NodeFixture[]): NotebookRecords 
 /** Folders "Level 1" to "Level <depth>", each inside the one before. */
 export function buildFolderChain(depth: number, leaves: readonly NodeFixture[] = []): NodeFixture {
   let folder: NodeFixture = { title: `Level ${depth}`, children: leaves };
-  for (let level = depth - 1; level >= 1; level -= 1)
+  for (let level = depth - 1; level >= 1; level -= 1) {
     folder = { title: `Level ${level}`, children: [folder] };
+  }
   return folder;
 }

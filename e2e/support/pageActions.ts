@@ -65,3 +65,9 @@ export async function chooseFile(page, buttonName, name, content) {
 export function goBack(page) {
   return page.getByLabel(/back$/i).filter({ visible: true }).click();
 }
+
+export async function createNote(page, title) {
+  await selectMenuItem(page, 'Add', 'New note');
+  await getField(page, 'Title').fill(title);
+  await goBack(page);
+}

@@ -25,6 +25,7 @@ jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-linking');
 jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
   isEnrolledAsync: jest.fn(),
   SecurityLevel: { NONE: 0, SECRET: 1 },

@@ -13,8 +13,9 @@ const LIST_LINK: AppLink = { type: 'list' };
 export function formatAppLink(link: AppLink): string {
   const baseUrl = `fernfold://${link.type}`;
   if ('nodeId' in link) return `${baseUrl}/${encodeURIComponent(link.nodeId)}`;
-  if ('folderId' in link && link.folderId !== null)
+  if ('folderId' in link && link.folderId !== null) {
     return `${baseUrl}/${encodeURIComponent(link.folderId)}`;
+  }
   return baseUrl;
 }
 

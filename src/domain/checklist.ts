@@ -118,8 +118,9 @@ export function createChecklistSorter(): (items: Checklist, listSort: ListSort) 
 
   return (items, listSort) => {
     if (listSort === 'manual') return items;
-    if (listSort === 'uncheckedFirst')
+    if (listSort === 'uncheckedFirst') {
       return removeCheckedItems(items).concat(items.filter((item) => item.isChecked));
+    }
 
     const unsortedItemsByKey = new Map<number, ChecklistItem>();
     for (const item of items) unsortedItemsByKey.set(item.key, item);

@@ -77,8 +77,9 @@ function endsBeforeGroup(
 
   if (nextGroup.startsWith('(')) return true;
   if (nextGroupDigitCount === 1) return lastGroupDigitCount > 2;
-  if (lastGroupDigitCount >= LOCAL_DIGIT_COUNT)
+  if (lastGroupDigitCount >= LOCAL_DIGIT_COUNT) {
     return hasAreaCode || nextGroupDigitCount >= LOCAL_DIGIT_COUNT;
+  }
   return (
     isSequenceTooLong && hasAreaCode && /^[+0(]/.test(phoneNumber) && nextGroup.startsWith('0')
   );

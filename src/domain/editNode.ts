@@ -25,8 +25,9 @@ export function editNode(
   const fields = Object.keys(edit) as (keyof NodeEdit)[];
   const changedFields = fields.filter((field) => edit[field] !== node[field]);
   if (changedFields.length === 0) return node;
-  if (edit.kind === 'note' && getChildIds(tree, nodeId).length > 0)
+  if (edit.kind === 'note' && getChildIds(tree, nodeId).length > 0) {
     throw new FolderNotEmptyError(nodeId);
+  }
 
   const editedNode = { ...node, ...edit };
   assertTextLimits(editedNode);

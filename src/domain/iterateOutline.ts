@@ -25,7 +25,8 @@ export function* iterateOutline(
     const node = tree.nodesById.get(nodeId);
     if (node === undefined) continue;
     yield { node, depth: levels.length - 1 };
-    if (node.kind === 'folder' && isExpanded(nodeId))
+    if (node.kind === 'folder' && isExpanded(nodeId)) {
       levels.push({ nodeIds: getDisplayedChildIds(tree, nodeId), nextIndex: 0 });
+    }
   }
 }

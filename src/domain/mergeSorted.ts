@@ -26,8 +26,9 @@ export function mergeSorted<Item>(
   let copiedCount = 0;
   for (const item of [...newItems].sort(compareItems)) {
     const insertionIndex = findInsertionIndex(sortedItems, item, copiedCount, compareItems);
-    for (; copiedCount < insertionIndex; copiedCount += 1)
+    for (; copiedCount < insertionIndex; copiedCount += 1) {
       mergedItems.push(sortedItems[copiedCount] as Item);
+    }
     mergedItems.push(item);
   }
   return mergedItems.concat(sortedItems.slice(copiedCount));

@@ -77,8 +77,9 @@ export function saveNodes(tree: NodeTree, nodes: readonly TreeNode[]): void {
   for (const node of nodes) {
     const previousNode = tree.nodesById.get(node.id);
     tree.nodesById.set(node.id, node);
-    if (previousNode?.parentId === node.parentId && previousNode.position === node.position)
+    if (previousNode?.parentId === node.parentId && previousNode.position === node.position) {
       continue;
+    }
     if (previousNode !== undefined) nodesToDetach.push(previousNode);
     nodesToAttach.push(node);
   }

@@ -74,8 +74,9 @@ export function applyNotebookChange(
   }
   for (const { nodeId, keywordId } of saved.nodeKeywords ?? []) {
     const keywordIds = getKeywordIds(notebook, nodeId);
-    if (!keywordIds.includes(keywordId))
+    if (!keywordIds.includes(keywordId)) {
       notebook.keywordIdsByNodeId.set(nodeId, [...keywordIds, keywordId]);
+    }
   }
 
   notebook.keywordsById = copyWithChanges(

@@ -16,8 +16,9 @@ export class InvalidKeywordNameError extends Error {
 
 function parseKeywordName(input: string): string {
   const name = normalizeKeywordName(input);
-  if (name === '' || name.length > MAX_KEYWORD_LENGTH)
+  if (name === '' || name.length > MAX_KEYWORD_LENGTH) {
     throw new InvalidKeywordNameError(name.length);
+  }
   return name;
 }
 
@@ -39,8 +40,9 @@ function listKeywordLinks(notebook: Notebook, keywordId: string): NodeKeyword[] 
 export function countNodesByKeywordId(notebook: Notebook): Map<string, number> {
   const nodeCounts = new Map<string, number>();
   for (const keywordIds of notebook.keywordIdsByNodeId.values()) {
-    for (const keywordId of keywordIds)
+    for (const keywordId of keywordIds) {
       nodeCounts.set(keywordId, (nodeCounts.get(keywordId) ?? 0) + 1);
+    }
   }
   return nodeCounts;
 }
@@ -68,8 +70,9 @@ export function planKeywordRename(
 ): NotebookChange {
   const name = parseKeywordName(input);
   const mergeTarget = findKeywordByName(notebook, name);
-  if (mergeTarget === undefined || mergeTarget.id === keyword.id)
+  if (mergeTarget === undefined || mergeTarget.id === keyword.id) {
     return { saved: { keywords: [{ ...keyword, name }] } };
+  }
 
   const links = listKeywordLinks(notebook, keyword.id);
   return {

@@ -23,8 +23,9 @@ export function planMove(
   nodeIds: readonly string[],
   targetId: FolderId,
 ): TreeNode[] {
-  if (!isValidMoveTarget(tree, new Set(nodeIds), targetId))
+  if (!isValidMoveTarget(tree, new Set(nodeIds), targetId)) {
     throw new InvalidMoveTargetError(targetId);
+  }
   const endPosition = getEndPosition(tree, targetId);
   return nodeIds.map((nodeId, index) => ({
     ...getNode(tree, nodeId),

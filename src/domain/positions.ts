@@ -21,8 +21,9 @@ export function planReorder(tree: NodeTree, nodeId: string, targetIndex: number)
   if (nextSibling === undefined) return [{ ...node, position: previousSibling.position + 1 }];
 
   const midpoint = (previousSibling.position + nextSibling.position) / 2;
-  if (midpoint - previousSibling.position >= MIN_POSITION_GAP)
+  if (midpoint - previousSibling.position >= MIN_POSITION_GAP) {
     return [{ ...node, position: midpoint }];
+  }
 
   siblings.splice(targetIndex, 0, node);
   return siblings.map((sibling, index) => ({ ...sibling, position: index + 1 }));

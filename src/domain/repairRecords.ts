@@ -39,8 +39,9 @@ function repairDeletedBranch(entries: readonly DeletedEntry[]): DeletedEntry[] {
 
   // An array iterator also visits the entries that are appended during the iteration.
   for (const { branchId, rootId, node } of repairedEntries) {
-    for (const child of entriesByParentId.get(node.id) ?? [])
+    for (const child of entriesByParentId.get(node.id) ?? []) {
       repairedEntries.push({ ...child, branchId, rootId });
+    }
   }
   return repairedEntries;
 }

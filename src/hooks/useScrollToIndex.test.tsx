@@ -9,13 +9,15 @@ test('scrollToIndex keeps approaching a distant row while further rows are measu
     props: { data: Array(1000) },
     scrollToOffset: () => (highestMeasuredFrameIndex += 1),
     scrollToIndex: ({ index }) => {
-      if (index <= highestMeasuredFrameIndex) reachedIndex = index;
-      else
+      if (index <= highestMeasuredFrameIndex) {
+        reachedIndex = index;
+      } else {
         listProps.onScrollToIndexFailed({
           index,
           averageItemLength: 50,
           highestMeasuredFrameIndex,
         });
+      }
     },
   };
 

@@ -48,8 +48,9 @@ export function useScrollToIndex<Item>(): IndexScroller<Item> {
       ref: listRef,
       onTouchStart: cancelScroll,
       onScrollToIndexFailed: ({ index, averageItemLength, highestMeasuredFrameIndex }) => {
-        if (highestMeasuredFrameIndex > highestMeasuredIndexRef.current)
+        if (highestMeasuredFrameIndex > highestMeasuredIndexRef.current) {
           requestRef.current.attemptCount = 0;
+        }
         highestMeasuredIndexRef.current = highestMeasuredFrameIndex;
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
         if (requestRef.current.attemptCount < MAX_ATTEMPT_COUNT) scheduleAttempt();

@@ -27,9 +27,11 @@ export function NoticeToast(): ReactElement {
   const hasNotices = notices.length > 0;
 
   useEffect(() => {
-    if (hasNotices)
+    if (hasNotices) {
       Toast.show({ type: 'notices', bottomOffset, animationConfig: { type: 'timing', duration } });
-    else Toast.hide();
+    } else {
+      Toast.hide();
+    }
   }, [hasNotices, bottomOffset, duration]);
 
   function renderNotices(): ReactElement {

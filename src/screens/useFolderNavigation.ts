@@ -22,8 +22,9 @@ export function useFolderNavigation(): JumpToFolder {
       const isUnchanged =
         routes.length === state.routes.length &&
         routes.every((route, index) => route === state.routes[index]);
-      if (!isUnchanged)
+      if (!isUnchanged) {
         navigation.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+      }
     },
     [navigation, tree],
   );

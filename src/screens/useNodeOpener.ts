@@ -8,8 +8,10 @@ export function useNodeOpener(): (node: TreeNode, searchQuery?: string) => void 
   return (node, searchQuery) => {
     // The second tap of a double tap arrives during the transition.
     if (!navigation.isFocused()) return;
-    if (node.kind === 'folder' && searchQuery === undefined)
+    if (node.kind === 'folder' && searchQuery === undefined) {
       navigation.push('TreeBrowser', { folderId: node.id });
-    else navigation.push('NodeEditor', { nodeId: node.id, searchQuery });
+    } else {
+      navigation.push('NodeEditor', { nodeId: node.id, searchQuery });
+    }
   };
 }

@@ -91,13 +91,15 @@ export function createDatabaseWriter(
     try {
       for (const name of COLLECTION_NAMES) {
         const collection = collections[name];
-        for (const { removed, saved } of changes)
+        for (const { removed, saved } of changes) {
           await collection.stageRecords(removed?.[name] ?? [], saved?.[name] ?? [], slicer);
-        if (collection.hasStagedRecords())
+        }
+        if (collection.hasStagedRecords()) {
           updates.set(
             name,
             await collection.writeStagedRecords((json) => writeShard(name, json), slicer),
           );
+        }
       }
       return { updates, newKeys };
     } catch (error) {
@@ -125,8 +127,9 @@ export function createDatabaseWriter(
     }
     for (const [collectionName, update] of updates) {
       await collections[collectionName].confirmShards(update, slicer);
-      for (const shard of update.replacedShards)
+      for (const shard of update.replacedShards) {
         obsoleteKeys.push(formatShardKey({ collectionName, shardId: shard.id }));
+      }
     }
   }
 

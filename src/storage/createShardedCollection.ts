@@ -74,8 +74,9 @@ export function createShardedCollection<Item>(
     });
     // Every write leaves its remainder in the last shard. Rewriting it keeps small shards from accumulating.
     const lastShard = shards.at(-1);
-    if (lastShard !== undefined && lastShard.characterCount < TARGET_SHARD_LENGTH / 2)
+    if (lastShard !== undefined && lastShard.characterCount < TARGET_SHARD_LENGTH / 2) {
       affectedShards.add(lastShard);
+    }
     return affectedShards;
   }
 

@@ -47,8 +47,9 @@ async function readAllShards(keyValueStore: KeyValueStore): Promise<ShardsByColl
   for (let startIndex = 0; startIndex < addresses.length; startIndex += SHARDS_PER_READ) {
     const batch = addresses.slice(startIndex, startIndex + SHARDS_PER_READ);
     const jsonByKey = await keyValueStore.getMany(batch.map(formatShardKey));
-    for (const address of batch)
+    for (const address of batch) {
       shards[address.collectionName].push(parseShard(address, jsonByKey[formatShardKey(address)]));
+    }
   }
   return shards;
 }

@@ -110,8 +110,9 @@ export function createBranchActions({
     restoreBranch: async ({ id, rootNode }) => {
       const nodeTree = tree.getState().notebook.tree;
       const folderTitle = formatFolderTitle(nodeTree, resolveFolderId(nodeTree, rootNode.parentId));
-      if (await restoreBranches([id]))
+      if (await restoreBranches([id])) {
         notices.getState().showSuccess(BRANCH_STRINGS.formatRestored(folderTitle));
+      }
     },
 
     purgeBranches,

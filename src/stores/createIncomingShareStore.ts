@@ -41,10 +41,11 @@ export function createIncomingShareStore({
   const enqueueTask = createTaskQueue();
 
   async function addPayload(share: IncomingShare, payload: SharedPayload): Promise<IncomingShare> {
-    if (payload.type === 'text')
+    if (payload.type === 'text') {
       return payload.text.trim() === ''
         ? share
         : { ...share, texts: [...share.texts, payload.text] };
+    }
     try {
       const path = `${TEMPORARY_DIRECTORIES.incomingShare}/${createUuid()}.jpg`;
       await cacheFiles.copyFromUri(payload.uri, path);
@@ -76,13 +77,15 @@ export function createIncomingShareStore({
 
   function reportResult(noteCount: number, unreadableCount: number): void {
     const addedMessage = noteCount > 0 ? INCOMING_SHARE_STRINGS.formatAdded(noteCount) : '';
-    if (unreadableCount === 0) notices.getState().showSuccess(addedMessage);
-    else
+    if (unreadableCount === 0) {
+      notices.getState().showSuccess(addedMessage);
+    } else {
       notices
         .getState()
         .showError(
           `${addedMessage} ${INCOMING_SHARE_STRINGS.formatUnreadable(unreadableCount)}`.trim(),
         );
+    }
   }
 
   async function createNotes(
@@ -114,8 +117,9 @@ export function createIncomingShareStore({
       let share = get().share ?? EMPTY_SHARE;
       for (const payload of payloads) share = await addPayload(share, payload);
       // A share that arrived during the copy is left for the call that its own event has queued.
-      if (JSON.stringify(shareReceiver.getPayloads()) === JSON.stringify(payloads))
+      if (JSON.stringify(shareReceiver.getPayloads()) === JSON.stringify(payloads)) {
         shareReceiver.clearPayloads();
+      }
 
       if (share.imagePaths.length + share.texts.length > 0) set({ share });
       else if (share.unreadableImageCount > 0) reportResult(0, share.unreadableImageCount);

@@ -86,8 +86,9 @@ export function createOperationStore(
             ),
           });
         } catch (error) {
-          if (!(error instanceof OperationCancelledError))
+          if (!(error instanceof OperationCancelledError)) {
             notices.getState().showError(getFailureMessage(error, labels));
+          }
           return null;
         } finally {
           set({ operation: null });

@@ -55,8 +55,9 @@ export function createPictureActions({
           source === 'camera' ? imagePicker.takePhoto : imagePicker.pickFromGallery,
         );
         if (result.status === 'denied') return 'denied';
-        if (result.status === 'picked' && (await attachPicture(nodeId, result.uri)))
+        if (result.status === 'picked' && (await attachPicture(nodeId, result.uri))) {
           return 'attached';
+        }
       } catch {
         notices.getState().showError(PICTURE_STRINGS.addFailed);
       } finally {

@@ -111,8 +111,9 @@ export function createStartupStore(
           const { slicer } = controls;
           const contents = await readForRecovery();
           const notebook = storage.openNotebook(contents);
-          if (contents.status === 'intact')
+          if (contents.status === 'intact') {
             await backups.getState().writeSafetyBackup(notebook, controls);
+          }
           const change = await planReplaceAll(notebook, records, slicer);
           // This is the last point at which the operation can be cancelled.
           if (slicer.isSliceOver()) await slicer.yieldToUi();

@@ -58,7 +58,6 @@ export const RECOVERY_STRINGS = {
   openReadableQuestion: 'Open only what can be read?',
   open: 'Open',
   startEmpty: 'Start with no notes',
-  backToRecovery: 'Back',
   formatOpenReadableExplanation: (count: number): string =>
     `${formatCount(count, 'item')} can be read. Anything else will be left out for good, unless it is in a backup.`,
 } as const;

@@ -141,12 +141,14 @@ export function buildWidgetContent(
       ? buildNewNoteCard(WIDGET_STRINGS.locked, link, colors)
       : buildStatusCard('locked', link, colors);
   }
-  if (config === 'unreadable' || stores.startup.getState().status !== 'ready')
+  if (config === 'unreadable' || stores.startup.getState().status !== 'ready') {
     return buildStatusCard('unreadable', link, colors);
+  }
 
   const { tree } = stores.tree.getState().notebook;
-  if (link.type === 'new-note')
+  if (link.type === 'new-note') {
     return buildNewNoteCard(formatDestination(tree, link.folderId), link, colors);
+  }
   if (link.type === 'edit') {
     const node = tree.nodesById.get(link.nodeId);
     return node === undefined

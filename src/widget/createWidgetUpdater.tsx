@@ -49,8 +49,9 @@ export function createWidgetUpdater(
   async function updateWidget(widgetInfo: WidgetInfo): Promise<void> {
     const { widgetId } = widgetInfo;
     const config = await configStore.readConfig(String(widgetId));
-    if (JSON.stringify(buildDrawing(config, widgetInfo)) === drawingJsonByWidgetId.get(widgetId))
+    if (JSON.stringify(buildDrawing(config, widgetInfo)) === drawingJsonByWidgetId.get(widgetId)) {
       return;
+    }
 
     try {
       await requestWidgetUpdateById({

@@ -92,8 +92,9 @@ describe.each([
     async (pattern) => {
       const app = await launchWithBackup();
       app.device.conditions.beforeOperation = (operationName, target) => {
-        if (pattern.test(`${operationName} ${target}`))
+        if (pattern.test(`${operationName} ${target}`)) {
           app.operations.getState().operation.cancelOperation();
+        }
       };
 
       await runToCompletion(runAction(app));

@@ -47,8 +47,9 @@ const OPERATIONS = {
   },
   copy: async ({ app }, { source, target }) => {
     await app.branchActions.copyBranches([source.id], target.id);
-    if (!containsNode(source.node, target.node))
+    if (!containsNode(source.node, target.node)) {
       target.node.children.push(structuredClone(source.node));
+    }
   },
   reorder: ({ app }, { source, choice }) => {
     const targetIndex = choice % source.parent.children.length;

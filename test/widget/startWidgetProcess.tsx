@@ -14,7 +14,7 @@ jest.mock('react-native-android-widget', () => {
   return jest.requireActual('react-native-android-widget');
 });
 
-export const NOTES = [
+const NOTES = [
   { id: 'groceries', title: 'Groceries', isList: true, body: '[x] Milk\n[ ] Eggs' },
   { id: 'travel', title: 'Travel', children: [{ id: 'lisbon', title: 'Lisbon', body: 'Tram 28' }] },
 ];

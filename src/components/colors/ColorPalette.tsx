@@ -13,6 +13,7 @@ export interface ColorPreset {
   /** The colour that is stored, which can differ from the one shown in the dark theme. */
   readonly value: string;
   readonly fillColor?: string;
+  readonly outlineColor?: string;
   /** Shows a letter in this colour. */
   readonly letterColor?: string;
 }
@@ -64,6 +65,7 @@ export function ColorPalette({
             label={`${label}: ${preset.name}`}
             columnCount={columnCount}
             fillColor={preset.fillColor}
+            outlineColor={preset.outlineColor}
             isSelected={preset.value === value}
             onPress={() => selectPreset(preset)}
           >

@@ -12,6 +12,7 @@ interface ColorSwatchProps {
   label: string;
   columnCount: number;
   fillColor?: string;
+  outlineColor?: string;
   isSelected: boolean;
   onPress: () => void;
   children?: ReactNode;
@@ -21,6 +22,7 @@ export function ColorSwatch({
   label,
   columnCount,
   fillColor,
+  outlineColor,
   isSelected,
   onPress,
   children,
@@ -36,7 +38,10 @@ export function ColorSwatch({
     >
       <View style={[styles.ring, { borderColor: isSelected ? colors.tint : 'transparent' }]}>
         <View
-          style={[styles.swatch, { backgroundColor: fillColor, borderColor: colors.separator }]}
+          style={[
+            styles.swatch,
+            { backgroundColor: fillColor, borderColor: outlineColor ?? colors.separator },
+          ]}
         >
           {children}
         </View>

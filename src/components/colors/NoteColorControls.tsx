@@ -58,9 +58,11 @@ export function NoteColorControls({
       )}
       {renderPalette('bgColor', COLOR_STRINGS.background, [
         { name: COLOR_STRINGS.automatic, value: DEFAULT_BG_COLOR, fillColor: surface },
-        ...createHuePresets(({ background }) => ({
+        ...createHuePresets(({ accent, background }) => ({
           value: background.light,
           fillColor: background[scheme],
+          // The dark variants are too similar to tell apart by their fill.
+          outlineColor: scheme === 'dark' ? accent : undefined,
         })),
       ])}
       {renderPalette('textColor', COLOR_STRINGS.text, [

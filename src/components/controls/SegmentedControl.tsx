@@ -5,6 +5,9 @@ import { SPACING_SCALE } from '../../theme/layoutTokens';
 import { AppText } from '../text/AppText';
 import { TouchTarget } from './TouchTarget';
 
+// The segments share one row.
+const MAX_FONT_SCALE = 1.4;
+
 export interface SegmentedControlProps<Option> {
   label: string;
   options: readonly Option[];
@@ -42,7 +45,7 @@ export function SegmentedControl<Option extends string | number>({
           <View
             style={[styles.thumb, option === value && { backgroundColor: colors.controlThumb }]}
           >
-            <AppText variant="heading" numberOfLines={1}>
+            <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {formatOption(option)}
             </AppText>
           </View>

@@ -12,8 +12,9 @@ interface SelectionMarkProps {
 
 export function SelectionMark({ isSelected }: SelectionMarkProps): ReactElement {
   const colors = useColorTokens();
-  if (!isSelected)
+  if (!isSelected) {
     return <View style={[styles.mark, styles.outline, { borderColor: colors.secondaryLabel }]} />;
+  }
 
   // On some custom note backgrounds the tint itself is white.
   const checkColor = colors.tint === colors.buttonLabel ? colors.surface : colors.buttonLabel;

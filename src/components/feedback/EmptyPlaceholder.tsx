@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { getTranslucentFill } from '../../theme/colorTokens';
 import { CORNER_RADII, SPACING_SCALE } from '../../theme/layoutTokens';
-import { AppText } from '../text/AppText';
+import { CenteredHeading } from '../text/CenteredHeading';
 
 interface EmptyPlaceholderProps {
   icon: LucideIcon;
@@ -29,14 +29,7 @@ export function EmptyPlaceholder({
       <View style={[styles.circle, { backgroundColor: getTranslucentFill(color) }]}>
         <Icon size={40} strokeWidth={1.6} color={color} />
       </View>
-      <AppText role="heading" variant="header" style={styles.text}>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText variant="message" tone="secondaryLabel" style={styles.text}>
-          {message}
-        </AppText>
-      )}
+      <CenteredHeading title={title} message={message} />
       {children !== undefined && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -56,6 +49,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING_SCALE.lg,
     borderRadius: CORNER_RADII.pill,
   },
-  text: { maxWidth: 400, textAlign: 'center' },
   actions: { minWidth: 180, maxWidth: '100%', gap: SPACING_SCALE.sm, marginTop: SPACING_SCALE.lg },
 });

@@ -42,7 +42,7 @@ export function NoticeBar({
           <ActionButton
             appearance="plain"
             label={action.label}
-            style={styles.action}
+
             // The toast's pan responder claims a touch that moves 2 pt, even when it is not swipeable.
             cancelable={false}
             onPress={runAction}
@@ -56,6 +56,8 @@ export function NoticeBar({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingStart: SPACING_SCALE.lg,
     borderRadius: CORNER_RADII.card,
@@ -63,6 +65,5 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   passiveBar: { paddingEnd: SPACING_SCALE.lg, pointerEvents: 'none' },
-  message: { flex: 1, paddingStart: SPACING_SCALE.md, paddingVertical: 14 },
-  action: { maxWidth: '45%' },
+  message: { flex: 1, minWidth: '50%', paddingStart: SPACING_SCALE.md, paddingVertical: 14 },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING_SCALE } from '../../theme/layoutTokens';
 import { SelectionMark } from '../controls/SelectionMark';
 import { TouchTarget } from '../controls/TouchTarget';
-import { AppText } from '../text/AppText';
+import { FormRowLabel } from './FormRowLabel';
 
 interface FormChoiceRowProps {
   label: string;
@@ -28,14 +28,7 @@ export function FormChoiceRow({
       onPress={onSelect}
     >
       <SelectionMark isSelected={isSelected} />
-      <View style={styles.labels}>
-        <AppText>{label}</AppText>
-        {details !== undefined && (
-          <AppText variant="footnote" tone="secondaryLabel">
-            {details}
-          </AppText>
-        )}
-      </View>
+      <FormRowLabel label={label} details={details} />
     </TouchTarget>
   );
 }
@@ -44,9 +37,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: SPACING_SCALE.md,
     paddingHorizontal: SPACING_SCALE.lg,
-    paddingVertical: SPACING_SCALE.md,
+    paddingVertical: SPACING_SCALE.xs,
   },
-  labels: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { useColorTokens } from '../../hooks/useColorTokens';
 import { ICON_SIZES, SPACING_SCALE } from '../../theme/layoutTokens';
 import { TouchTarget } from '../controls/TouchTarget';
 import { AppText } from '../text/AppText';
+import { FormRowLabel } from './FormRowLabel';
 
 interface FormRowProps {
   icon: LucideIcon;
@@ -13,6 +14,8 @@ interface FormRowProps {
   details?: string;
   value?: string;
   control?: ReactNode;
+  /** Stays at the end of the row, whereas a value or a control can wrap below the label. */
+  accessory?: ReactNode;
   onPress?: () => void;
 }
 
@@ -22,6 +25,7 @@ export function FormRow({
   details,
   value,
   control,
+  accessory,
   onPress,
 }: FormRowProps): ReactElement {
   const colors = useColorTokens();
@@ -29,14 +33,7 @@ export function FormRow({
     <>
       <Icon size={20} color={colors.secondaryLabel} />
       <View style={styles.content}>
-        <View style={styles.labels}>
-          <AppText>{label}</AppText>
-          {details !== undefined && (
-            <AppText variant="footnote" tone="secondaryLabel">
-              {details}
-            </AppText>
-          )}
-        </View>
+        <FormRowLabel label={label} details={details} />
         {value !== undefined && (
           <AppText variant="message" tone="secondaryLabel" numberOfLines={2} style={styles.value}>
             {value}
@@ -44,6 +41,7 @@ export function FormRow({
         )}
         {control}
       </View>
+      {accessory}
     </>
   );
   if (onPress === undefined) return <View style={styles.row}>{content}</View>;
@@ -64,7 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING_SCALE.lg,
     paddingVertical: 2,
   },
-  // With large text, the value or the control wraps below the label.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -73,7 +70,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING_SCALE.sm,
   },
-  labels: { flexShrink: 1, paddingVertical: SPACING_SCALE.sm },
   value: { flexShrink: 1, paddingVertical: SPACING_SCALE.xs },
   chevron: { marginHorizontal: -SPACING_SCALE.xs },
 });

@@ -30,7 +30,7 @@ export function FormSwitchRow({ icon, label, isOn, onChange }: FormSwitchRowProp
   );
   return (
     <TouchTarget role="switch" label={label} aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <FormRow icon={icon} label={label} control={indicator} />
+      <FormRow icon={icon} label={label} accessory={indicator} />
     </TouchTarget>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import markImage from '../../../assets/mark.png';
 import { SPACING_SCALE } from '../../theme/layoutTokens';
-import { AppText } from '../text/AppText';
+import { CenteredHeading } from '../text/CenteredHeading';
 
 interface BrandHeadingProps {
   title: string;
@@ -13,14 +13,7 @@ export function BrandHeading({ title, message }: BrandHeadingProps): ReactElemen
   return (
     <View style={styles.heading}>
       <Image source={markImage} fadeDuration={0} style={styles.mark} />
-      <AppText role="heading" variant="display" style={styles.text}>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText variant="message" tone="secondaryLabel" style={styles.text}>
-          {message}
-        </AppText>
-      )}
+      <CenteredHeading title={title} titleVariant="display" message={message} />
     </View>
   );
 }
@@ -28,5 +21,4 @@ export function BrandHeading({ title, message }: BrandHeadingProps): ReactElemen
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: 6 },
   mark: { width: 72, height: 72, marginBottom: SPACING_SCALE.lg },
-  text: { textAlign: 'center' },
 });

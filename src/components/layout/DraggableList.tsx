@@ -15,6 +15,8 @@ import { MOTION_DURATION_MS } from '../../theme/layoutTokens';
 const LONG_PRESS_DELAY_MS = 300;
 const PAN_ACTIVATION_DELAY_MS = 400;
 
+// With this FlatList prop, which its TypeScript types omit, an unchanged cell does not re-render.
+const MEMOIZED_CELL_PROPS = { strictMode: true };
 const CELL_ANIMATIONS = { opacity: 1 };
 const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
 
@@ -34,7 +36,8 @@ export function DraggableList<Item>({
       cellAnimations={CELL_ANIMATIONS}
       itemLayoutAnimation={ROW_TRANSITION}
       shouldUpdateActiveItem
-      windowSize={7}
+      {...MEMOIZED_CELL_PROPS}
+      windowSize={5}
       maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={16}
       keyboardShouldPersistTaps="handled"

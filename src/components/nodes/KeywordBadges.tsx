@@ -35,7 +35,7 @@ export function KeywordBadges({ nodeId }: KeywordBadgesProps): ReactElement | nu
         );
       })}
       {keywords.length > MAX_BADGE_COUNT && (
-        <AppText variant="badge" tone="secondaryLabel" style={styles.overflowCount}>
+        <AppText variant="badge" tone="secondaryLabel">
           +{keywords.length - MAX_BADGE_COUNT}
         </AppText>
       )}
@@ -44,14 +44,18 @@ export function KeywordBadges({ nodeId }: KeywordBadgesProps): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.xs, marginTop: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING_SCALE.xs,
+    marginTop: 6,
+  },
   badge: {
     maxWidth: '45%',
-    flexShrink: 1,
     paddingHorizontal: 7,
     paddingVertical: 2,
     borderRadius: 6,
     overflow: 'hidden',
   },
-  overflowCount: { flexShrink: 0 },
 });

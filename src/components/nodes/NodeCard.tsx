@@ -81,7 +81,7 @@ export function NodeCard({
             backgroundColor: colors.surface,
             borderColor: isSelected ? themeColors.tint : colors.surface,
           },
-          isLifted && styles.lifted,
+          isLifted && [styles.lifted, { borderColor: colors.separator }],
         ]}
         {...targetProps}
       >

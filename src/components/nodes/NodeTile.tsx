@@ -12,7 +12,8 @@ interface NodeTileProps {
 /** A node's thumbnail, or its icon when it has no picture. */
 export function NodeTile({ node }: NodeTileProps): ReactElement {
   const { icon, color } = resolveNodeIcon(node, useColorTokens());
-  if (node.imagePath !== null)
+  if (node.imagePath !== null) {
     return <NodePicture imagePath={node.imagePath} usage="thumbnail" style={TILE_SHAPE} />;
+  }
   return <IconTile icon={icon.default} color={color} />;
 }

@@ -6,7 +6,7 @@ import { useColorTokens } from '../../hooks/useColorTokens';
 import { COMMON_STRINGS } from '../../strings/commonStrings';
 import { CORNER_RADII, SPACING_SCALE } from '../../theme/layoutTokens';
 import { ActionButton } from '../controls/ActionButton';
-import { AppText } from '../text/AppText';
+import { CenteredHeading } from '../text/CenteredHeading';
 import { OverlayLayer } from './OverlayLayer';
 
 interface DialogFrameProps {
@@ -55,16 +55,7 @@ export function DialogFrame({
           bounces={false}
           contentContainerStyle={styles.content}
         >
-          <View style={styles.heading}>
-            <AppText role="heading" variant="header" style={styles.text}>
-              {title}
-            </AppText>
-            {message !== undefined && (
-              <AppText variant="message" tone="secondaryLabel" style={styles.text}>
-                {message}
-              </AppText>
-            )}
-          </View>
+          <CenteredHeading title={title} message={message} />
           {children}
           <View style={styles.buttons}>
             <ActionButton
@@ -91,8 +82,6 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
   },
   content: { gap: SPACING_SCALE.lg, padding: 20 },
-  heading: { gap: 6 },
-  text: { textAlign: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACING_SCALE.sm },
   button: { flexGrow: 1, minWidth: '46%' },
 });

@@ -42,9 +42,11 @@ function mergeOverlappingRanges(sortedRanges: readonly TextRange[]): TextRange[]
   const mergedRanges: TextRange[] = [];
   for (const range of sortedRanges) {
     const lastRange = mergedRanges.at(-1);
-    if (lastRange === undefined || range.startIndex >= lastRange.endIndex) mergedRanges.push(range);
-    else if (range.endIndex > lastRange.endIndex)
+    if (lastRange === undefined || range.startIndex >= lastRange.endIndex) {
+      mergedRanges.push(range);
+    } else if (range.endIndex > lastRange.endIndex) {
       mergedRanges[mergedRanges.length - 1] = { ...lastRange, endIndex: range.endIndex };
+    }
   }
   return mergedRanges;
 }

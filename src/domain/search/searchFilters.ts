@@ -46,8 +46,9 @@ export async function createFilterPredicate(
     await forEachInSlices(descendants, slicer, (node) => descendantIds.add(node.id));
     predicates.push((node) => descendantIds.has(node.id));
   }
-  if (filters.hasCheckedItems)
+  if (filters.hasCheckedItems) {
     predicates.push((node) => node.isList && getListProgress(node.body).checkedCount > 0);
+  }
   if (filters.hasUncheckedItems) predicates.push(hasUncheckedItems);
 
   return predicates.length === 0

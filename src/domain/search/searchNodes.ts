@@ -61,18 +61,21 @@ export async function searchNodes(
   }
 
   for (let index = 0; index < entries.length; index += 1) {
-    if (index % SKIPPED_ENTRIES_PER_DEADLINE_CHECK === 0 && slicer.isSliceOver())
+    if (index % SKIPPED_ENTRIES_PER_DEADLINE_CHECK === 0 && slicer.isSliceOver()) {
       await slicer.yieldToUi();
+    }
     const entry = entries[index] as SearchEntry;
-    if (entry.trigramFilter !== null && !mayContainTrigrams(entry.trigramFilter, trigramHashes))
+    if (entry.trigramFilter !== null && !mayContainTrigrams(entry.trigramFilter, trigramHashes)) {
       continue;
+    }
     const matchesTitle = isTitleMatch(entry, terms);
     if (!matchesTitle) bodyCandidates.push(entry);
     if ((matchesTitle && addResult(entry)) || isSliceOverAfter(entry)) await slicer.yieldToUi();
   }
   for (const entry of bodyCandidates) {
-    if ((isTextMatch(entry, terms) && addResult(entry)) || isSliceOverAfter(entry))
+    if ((isTextMatch(entry, terms) && addResult(entry)) || isSliceOverAfter(entry)) {
       await slicer.yieldToUi();
+    }
   }
   return results;
 }

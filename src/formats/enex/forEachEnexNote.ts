@@ -30,10 +30,13 @@ export async function forEachEnexNote(context: ImportContext, visitor: EnexVisit
       const element = openElements.pop();
       const parent = openElements.at(-1);
       if (element === undefined || parent === undefined) return;
-      if (name === 'note') pendingVisits.push(() => visitor.visitNote(element));
-      else if (name === 'resource')
+      if (name === 'note') {
+        pendingVisits.push(() => visitor.visitNote(element));
+      } else if (name === 'resource') {
         pendingVisits.push(() => visitor.visitResource(element, parent));
-      else parent.children.push(element);
+      } else {
+        parent.children.push(element);
+      }
     },
     onSyntaxError: () => {
       const note = openElements[NOTE_DEPTH];

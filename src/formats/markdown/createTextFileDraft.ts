@@ -30,8 +30,9 @@ function extractTitle({ path, frontMatter, text }: TextFile): { title: string; t
   const isTitleHeading = declaredTitle
     ? heading === declaredTitle
     : getSlugKey(heading).includes(getSlugKey(name));
-  if (match !== null && isTitleHeading)
+  if (match !== null && isTitleHeading) {
     return { title: heading, text: text.slice(match[0].length) };
+  }
   return { title: declaredTitle || name, text };
 }
 

@@ -23,8 +23,9 @@ function readScalar(node: unknown): string | undefined {
 /** Accepts a sequence, or one string separated by commas or else by spaces. */
 function readTags(node: unknown): string[] | undefined {
   const text = readScalar(node);
-  if (text !== undefined)
+  if (text !== undefined) {
     return text.split(text.includes(',') ? ',' : ' ').map((tag) => tag.trim());
+  }
   if (!isSeq(node)) return undefined;
   const tags = node.items.map(readScalar);
   return tags.every((tag) => tag !== undefined) ? tags : undefined;

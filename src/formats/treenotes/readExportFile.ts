@@ -57,8 +57,9 @@ async function readSections(
     assertSupportedHeader(sections);
   });
 
-  if (scanner.peekCharacter() !== null)
+  if (scanner.peekCharacter() !== null) {
     throw new ImportRejectedError(IMPORT_REJECTIONS.invalidJson);
+  }
   return { sections, stagedImages };
 }
 

@@ -30,8 +30,9 @@ export async function validateTree(
   const nodesById = new Map<string, TreeNode>();
   const parentIds = new Set<string | null>();
   await forEachInSlices(nodes, slicer, (node) => {
-    if (nodesById.has(node.id))
+    if (nodesById.has(node.id)) {
       throw new ImportRejectedError(IMPORT_REJECTIONS.duplicateId(node.id));
+    }
     nodesById.set(node.id, node);
     parentIds.add(node.parentId);
   });

@@ -68,6 +68,13 @@ export function ValidatedFileReview({
           details={`${origin} · ${formatFileSize(sizeBytes)}`}
         />
         <FigureTiles notebook={notebook} />
+        {notebook.warnings.length > 0 && (
+          <FormSection title={IMPORT_STRINGS.warnings}>
+            {notebook.warnings.map((warning, index) => (
+              <FormRow key={index} icon={Info} label={warning} />
+            ))}
+          </FormSection>
+        )}
         <FormSection title={IMPORT_STRINGS.howToImport}>
           <FormChoiceRow
             label={IMPORT_STRINGS.merge}
@@ -82,13 +89,6 @@ export function ValidatedFileReview({
             onSelect={() => setMode('replaceAll')}
           />
         </FormSection>
-        {notebook.warnings.length > 0 && (
-          <FormSection title={IMPORT_STRINGS.warnings}>
-            {notebook.warnings.map((warning, index) => (
-              <FormRow key={index} icon={Info} label={warning} />
-            ))}
-          </FormSection>
-        )}
       </PageScrollView>
       <BottomBar layout="actions">
         <ActionButton

@@ -31,8 +31,9 @@ export function DraftInput({ field, ...inputProps }: DraftInputProps): ReactElem
     if (activeField === field) reportSelection(field, selection);
     const isAccepted = setFieldText(field, text, 'typing');
     // The selection event of a rejected edit follows in the same task, so the cursor returns after it.
-    if (!isAccepted && activeField === field)
+    if (!isAccepted && activeField === field) {
       queueMicrotask(() => moveCursor(field, selection.endIndex));
+    }
   }
 
   return (
@@ -46,13 +47,15 @@ export function DraftInput({ field, ...inputProps }: DraftInputProps): ReactElem
       }
       onChangeText={handleChangeText}
       onFocus={() => {
-        if (cursor.getState().activeField !== field)
+        if (cursor.getState().activeField !== field) {
           cursor.getState().reportSelection(field, selectionRef.current);
+        }
       }}
       onSelectionChange={({ nativeEvent: { selection } }) => {
         selectionRef.current = { startIndex: selection.start, endIndex: selection.end };
-        if (cursor.getState().activeField === field)
+        if (cursor.getState().activeField === field) {
           cursor.getState().reportSelection(field, selectionRef.current);
+        }
       }}
       {...inputProps}
     />

@@ -16,9 +16,11 @@ export function OutlineScreen({ route }: AppScreenProps<'Outline'>): ReactElemen
 
   function jumpToNode(nodeId: FolderId): void {
     const node = nodeId === null ? null : getNode(tree, nodeId);
-    if (node?.kind === 'note')
+    if (node?.kind === 'note') {
       jumpToFolder(node.parentId, { name: 'NodeEditor', params: { nodeId: node.id } });
-    else jumpToFolder(nodeId);
+    } else {
+      jumpToFolder(nodeId);
+    }
   }
 
   return (

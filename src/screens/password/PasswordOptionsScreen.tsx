@@ -23,12 +23,15 @@ export function PasswordOptionsScreen({
     notices.getState().showError(LOCK_STRINGS.biometricsUnavailable);
 
   async function toggleBiometricUnlock(isOn: boolean): Promise<void> {
-    if (!isOn) setIsBiometricUnlockOn(false);
-    else if (!(await deviceAuthenticator.hasBiometrics())) reportUnavailable();
-    else
+    if (!isOn) {
+      setIsBiometricUnlockOn(false);
+    } else if (!(await deviceAuthenticator.hasBiometrics())) {
+      reportUnavailable();
+    } else {
       setIsBiometricUnlockOn(
         await deviceAuthenticator.confirmWithBiometrics(LOCK_STRINGS.biometricUnlock),
       );
+    }
   }
 
   return (

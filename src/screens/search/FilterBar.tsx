@@ -6,6 +6,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip, CHIP_BAR_PROPS } from '../../components/controls/Chip';
+import { KeywordFilterBar } from '../../components/keywords/KeywordFilterBar';
 import type { SearchFilters } from '../../domain/search/searchFilters';
 import type { FolderId } from '../../domain/treeNode';
 import { SEARCH_STRINGS } from '../../strings/searchStrings';
@@ -41,12 +42,18 @@ export const FilterBar = memo(function FilterBar({
   }
 
   return (
-    <ScrollView {...CHIP_BAR_PROPS}>
-      {currentFolderId !== null &&
-        renderChip(Folder, SEARCH_STRINGS.onlyThisFolder, 'folderId', currentFolderId)}
-      {renderChip(Circle, SEARCH_STRINGS.hasUncheckedItems, 'hasUncheckedItems', true)}
-      {renderChip(CircleCheck, SEARCH_STRINGS.hasCheckedItems, 'hasCheckedItems', true)}
-      {renderChip(ImageIcon, SEARCH_STRINGS.hasPicture, 'hasPicture', true)}
-    </ScrollView>
+    <>
+      <ScrollView {...CHIP_BAR_PROPS}>
+        {currentFolderId !== null &&
+          renderChip(Folder, SEARCH_STRINGS.onlyThisFolder, 'folderId', currentFolderId)}
+        {renderChip(Circle, SEARCH_STRINGS.hasUncheckedItems, 'hasUncheckedItems', true)}
+        {renderChip(CircleCheck, SEARCH_STRINGS.hasCheckedItems, 'hasCheckedItems', true)}
+        {renderChip(ImageIcon, SEARCH_STRINGS.hasPicture, 'hasPicture', true)}
+      </ScrollView>
+      <KeywordFilterBar
+        selectedIds={filters.keywordIds}
+        onChange={(keywordIds) => onChange({ ...filters, keywordIds })}
+      />
+    </>
   );
 });

@@ -37,7 +37,7 @@ export const ResultList = memo(function ResultList({ results }: ResultListProps)
       )}
       initialNumToRender={7}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={hasNoMatches ? null : heading}

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/controls/SearchField';
 import { EmptyPlaceholder } from '../../components/feedback/EmptyPlaceholder';
-import { KeywordFilterBar } from '../../components/keywords/KeywordFilterBar';
 import { PageScrollView } from '../../components/layout/PageScrollView';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -46,10 +45,6 @@ export function SearchScreen({ route }: AppScreenProps<'Search'>): ReactElement 
         />
       </View>
       <FilterBar filters={filters} currentFolderId={folderId} onChange={setFilters} />
-      <KeywordFilterBar
-        selectedIds={filters.keywordIds}
-        onChange={(keywordIds) => setFilters({ ...filters, keywordIds })}
-      />
       {hasCriteria ? (
         <ResultList results={results} />
       ) : (

@@ -29,6 +29,8 @@ export function Breadcrumb({ folderId }: BreadcrumbProps): ReactElement {
   );
   const currentFolder = folders.at(-1);
   const isShortened = folders[0] !== undefined && folders[0].parentId !== null;
+  // "…" takes the width of one folder.
+  const linkedFolders = folders.slice(isShortened ? 1 : 0, -1);
 
   function renderLink(key: string, text: string, onPress: () => void, label = text): ReactElement {
     return (
@@ -63,11 +65,9 @@ export function Breadcrumb({ folderId }: BreadcrumbProps): ReactElement {
           () => navigation.navigate('Outline', { folderId }),
           BROWSER_STRINGS.showFullPath,
         )}
-      {folders
-        .slice(0, -1)
-        .map((folder) =>
-          renderLink(folder.id, formatNodeTitle(folder), () => jumpToFolder(folder.id)),
-        )}
+      {linkedFolders.map((folder) =>
+        renderLink(folder.id, formatNodeTitle(folder), () => jumpToFolder(folder.id)),
+      )}
       <AppText variant="heading" numberOfLines={1} style={styles.shrinkable}>
         {currentFolder ? formatNodeTitle(currentFolder) : COMMON_STRINGS.root}
       </AppText>

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { DraggableList } from '../../components/layout/DraggableList';
 import type { FolderId } from '../../domain/treeNode';
 import { useAppStores } from '../../hooks/useAppStores';
@@ -35,9 +35,23 @@ export const ChildList = memo(function ChildList({
     previousIdsRef.current = childIds;
     const isAppended =
       childIds.length === previousIds.length + 1 && childIds.at(-2) === previousIds.at(-1);
-    if (isAppended && previousIds.length <= MAX_REVEALED_INDEX)
+    if (isAppended && previousIds.length <= MAX_REVEALED_INDEX) {
       scrollToIndex(previousIds.length, 0.5);
+    }
   }, [childIds, scrollToIndex]);
+
+  const lastChildId = childIds.at(-1);
+  const renderRow = useCallback(
+    ({ item: nodeId }: { item: string }) => (
+      <ChildRow
+        nodeId={nodeId}
+        isLast={nodeId === lastChildId}
+        isDraggable={isDraggable}
+        isSelecting={isSelecting}
+      />
+    ),
+    [lastChildId, isDraggable, isSelecting],
+  );
 
   return (
     <DraggableList
@@ -45,14 +59,8 @@ export const ChildList = memo(function ChildList({
       data={childIds as string[]}
       dragEnabled={isDraggable}
       keyExtractor={(childId) => childId}
-      renderItem={({ item, index }) => (
-        <ChildRow
-          nodeId={item}
-          isLast={index === childIds.length - 1}
-          isDraggable={isDraggable}
-          isSelecting={isSelecting}
-        />
-      )}
+      renderItem={renderRow}
+      initialNumToRender={8}
       onReorder={({ from, to }) => {
         const nodeId = childIds[from];
         if (nodeId !== undefined) tree.getState().reorderNode(nodeId, to);

@@ -70,8 +70,9 @@ export function createChecklistActions(
     );
     const { items, activeItem } = setItemText(getItems(), key, text);
     if (activeItem === undefined || !setItems(items, editKind)) return false;
-    if (activeItem.key !== key)
+    if (activeItem.key !== key) {
       moveCursor(activeItem.key, Math.max(0, activeItem.text.length - lengthAfterCursor));
+    }
     return true;
   }
 

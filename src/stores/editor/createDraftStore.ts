@@ -12,7 +12,7 @@ import { NODE_STRINGS } from '../../strings/nodeStrings';
 import type { CoreStores } from '../createCoreStores';
 import type { EditedNode } from './createEditedNode';
 
-export const AUTOSAVE_DELAY_MS = 1000;
+const AUTOSAVE_DELAY_MS = 1000;
 
 // Continuous typing starts a new undo step at this interval.
 const UNDO_STEP_DURATION_MS = 2000;
@@ -81,9 +81,10 @@ export function createDraftStore(
         editKind === 'typing' &&
         history.redoStack.length === 0 &&
         performance.now() < typingStepEndsAtMs;
-      if (!continuesStep)
+      if (!continuesStep) {
         typingStepEndsAtMs =
           editKind === 'typing' ? performance.now() + UNDO_STEP_DURATION_MS : -Infinity;
+      }
       applyHistory(recordEdit(history, content, !continuesStep));
       return true;
     }

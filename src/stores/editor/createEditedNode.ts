@@ -34,9 +34,11 @@ export function createEditedNode(
   let awaitsCreation = newNote !== undefined && findNode() === undefined;
 
   function saveFields(edit: NodeEdit): void {
-    if (findNode() !== undefined) tree.getState().updateNode(nodeId, edit);
-    else if (newNote !== undefined && awaitsCreation)
+    if (findNode() !== undefined) {
+      tree.getState().updateNode(nodeId, edit);
+    } else if (newNote !== undefined && awaitsCreation) {
       tree.getState().createNode(newNote.parentId, { id: nodeId, isList: newNote.isList, ...edit });
+    }
     awaitsCreation = false;
   }
 

@@ -60,8 +60,9 @@ export function createEditorSession(
   function finishEditing(): void {
     voice.getState().stopListening();
     const { activeField, clearCursor } = cursor.getState();
-    if (typeof activeField === 'number' && getFieldText(activeField) === '')
+    if (typeof activeField === 'number' && getFieldText(activeField) === '') {
       checklistActions.removeItem(activeField);
+    }
     clearCursor();
     draft.getState().saveDraft();
   }
@@ -77,8 +78,9 @@ export function createEditorSession(
     );
     const isInserted = setFieldText(activeField, text, 'command');
     // A dictated line break has already moved the cursor into a new item.
-    if (isInserted && cursor.getState().activeField === activeField)
+    if (isInserted && cursor.getState().activeField === activeField) {
       moveCursor(activeField, cursorIndex);
+    }
   }
 
   /**

@@ -46,8 +46,9 @@ export function createLockStore(
     // The iOS Keychain survives an uninstall, and would keep a reinstalled app locked.
     if (isFreshInstall) await credentialStore.removeCredential();
     credential = await credentialStore.readCredential();
-    if (credential === null)
+    if (credential === null) {
       return settings.getState().settings.passwordEnabled ? 'credentialLost' : 'unlocked';
+    }
     await lockout.getState().loadLockout();
     return 'locked';
   }
@@ -75,8 +76,9 @@ export function createLockStore(
 
     lockApp: (reason) => {
       if (get().status === 'ownerConfirmed') set({ status: 'credentialLost' });
-      if (get().status === 'unlocked' && get().hasPassword)
+      if (get().status === 'unlocked' && get().hasPassword) {
         set({ status: 'locked', isLockedManually: reason === 'manual' });
+      }
       void writeQueue.flushPendingWrites();
     },
 
@@ -104,8 +106,9 @@ export function createLockStore(
       if (
         !isAllowed ||
         !(await deviceAuthenticator.confirmWithBiometrics(LOCK_STRINGS.biometricPrompt))
-      )
+      ) {
         return;
+      }
       lockout.getState().resetLockout();
       set({ status: 'unlocked' });
     },
@@ -122,8 +125,9 @@ export function createLockStore(
     },
 
     setPassword: async (password) => {
-      if (!isPasswordLongEnough(password))
+      if (!isPasswordLongEnough(password)) {
         throw new Error(`password is shorter than ${MIN_PASSWORD_LENGTH} characters`);
+      }
       const salt = passwordHasher.createSalt();
       const newCredential = { salt, passwordHash: await hashPassword(password, salt) };
       await credentialStore.writeCredential(newCredential);
@@ -140,8 +144,9 @@ export function createLockStore(
       // The flag is stored first: without a credential it would report a lost password.
       settings.getState().updateSettings({ passwordEnabled: false });
       try {
-        if (!(await writeQueue.flushPendingWrites()))
+        if (!(await writeQueue.flushPendingWrites())) {
           throw new Error('passwordEnabled could not be stored');
+        }
         await credentialStore.removeCredential();
       } catch (error) {
         settings.getState().updateSettings({ passwordEnabled: true });

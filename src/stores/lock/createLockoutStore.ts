@@ -51,10 +51,11 @@ export function createLockoutStore({ services, writeQueue }: CoreStores): StoreA
         try {
           const lockout = await storedLockout.readValue();
           if (lockout === null) return;
-          if (lockout.lockoutEndsAtMs === null)
+          if (lockout.lockoutEndsAtMs === null) {
             set({ failedAttemptCount: lockout.failedAttemptCount });
-          else if (lockout.lockoutEndsAtMs > Date.now())
+          } else if (lockout.lockoutEndsAtMs > Date.now()) {
             startCountdown(Math.min(lockout.lockoutEndsAtMs - Date.now(), LOCKOUT_DURATION_MS));
+          }
         } catch {
           // An unreadable counter must neither grant attempts nor block the owner permanently.
           startCountdown(LOCKOUT_DURATION_MS);

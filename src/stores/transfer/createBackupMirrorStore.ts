@@ -49,8 +49,9 @@ export function createBackupMirrorStore({
       },
 
       setDirectory: (directory) => {
-        if (directory?.uri !== get().mirror?.directory.uri)
+        if (directory?.uri !== get().mirror?.directory.uri) {
           saveMirror(directory === null ? null : { directory, copies: [] });
+        }
       },
 
       copyBackup: async (fileName, keptBackups) => {

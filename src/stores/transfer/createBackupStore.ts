@@ -62,8 +62,9 @@ export function createBackupStore(
     return {
       isSliceOver: slicer.isSliceOver,
       yieldToUi: async () => {
-        if (appLifecycle.getState() === 'background')
+        if (appLifecycle.getState() === 'background') {
           await Promise.allSettled([keyValueStore.getItem(MANIFEST_KEY)]);
+        }
         await slicer.yieldToUi();
       },
     };
@@ -108,8 +109,9 @@ export function createBackupStore(
       const { backupsKept } = settings.getState().settings;
       const newBackup = { fileName, createdAt, isSafetyBackup };
       for (const backup of selectBackupsToPrune(get().backups, newBackup, backupsKept)) {
-        if (backup.fileName !== protectedFileName)
+        if (backup.fileName !== protectedFileName) {
           documentFiles.removeFile(getBackupPath(backup.fileName));
+        }
       }
       get().refreshBackups();
 
@@ -142,8 +144,9 @@ export function createBackupStore(
       backUpIfDue: () =>
         enqueueTask(async () => {
           const { backupEveryHours } = settings.getState().settings;
-          if (isNotebookEmpty() || !isBackupDue(get().backups, backupEveryHours, Date.now()))
+          if (isNotebookEmpty() || !isBackupDue(get().backups, backupEveryHours, Date.now())) {
             return;
+          }
           // Unsaved edits come first, because the system can suspend the app at any moment.
           await writeQueue.flushPendingWrites();
           await writeRegularBackup({

@@ -78,8 +78,9 @@ export function createExportActions(core: CoreStores, shareActions: ShareActions
 
       if (directory === null) await shareActions.sendFile(cacheFiles.getUri(path), mimeType);
       else notices.getState().showSuccess(EXPORT_STRINGS.formatSaved(directory.name));
-      if (result.missingImageCount > 0)
+      if (result.missingImageCount > 0) {
         notices.getState().showError(EXPORT_STRINGS.formatMissingImages(result.missingImageCount));
+      }
     },
   };
 }

@@ -32,9 +32,11 @@ export function createImportApplier(
     controls: OperationControls,
   ): Promise<void> {
     const { slicer } = controls;
-    if (startup.getState().status === 'ready')
+    if (startup.getState().status === 'ready') {
       await applyPlannedChange(slicer, (notebook) => planReplaceAll(notebook, records, slicer));
-    else await startup.getState().recoverWithRecords(records, controls);
+    } else {
+      await startup.getState().recoverWithRecords(records, controls);
+    }
   }
 
   return (notebook, mode, controls) =>
@@ -53,13 +55,14 @@ export function createImportApplier(
       }
 
       const backupFraction = mode === 'replaceAll' ? 0.5 : 0;
-      if (mode === 'replaceAll')
+      if (mode === 'replaceAll') {
         await backups
           .getState()
           .writeSafetyBackup(
             tree.getState().notebook,
             getStepControls(controls, 0, backupFraction),
           );
+      }
       const records = await replaceImagePaths(
         notebook,
         getStepControls(controls, backupFraction, 1),

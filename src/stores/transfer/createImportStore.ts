@@ -57,14 +57,16 @@ export function createImportStore(
         reader,
         isOwnBackup: false,
       });
-      if (notebook.nodes.length === 0)
+      if (notebook.nodes.length === 0) {
         throw new ImportRejectedError(
           [IMPORT_STRINGS.noNotes, ...notebook.warnings.slice(0, 3)].join(' '),
         );
+      }
       return { status: 'validated', fileName, sizeBytes: reader.sizeBytes, notebook };
     } catch (error) {
-      if (error instanceof ImportRejectedError)
+      if (error instanceof ImportRejectedError) {
         return { status: 'rejected', fileName, message: error.message };
+      }
       throw error;
     }
   }

@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DraggableList } from '../../../components/layout/DraggableList';
@@ -51,6 +58,22 @@ export function ChecklistView(findProps: FindProps): ReactElement {
   });
   useEffect(() => revealRow(), [revealedKey, listHeight]);
 
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row }) => {
+      if (row.key === 'add') return <AddItemRow />;
+      return (
+        <ChecklistRow
+          item={row}
+          listSort={listSort}
+          isActive={row.key === activeField}
+          isDraggable={isDraggable}
+          matchRanges={matchRangesByKey.get(row.key)}
+        />
+      );
+    },
+    [listSort, activeField, isDraggable, matchRangesByKey],
+  );
+
   return (
     <>
       <DraggableList
@@ -58,19 +81,7 @@ export function ChecklistView(findProps: FindProps): ReactElement {
         data={rows}
         dragEnabled={isDraggable}
         keyExtractor={(row) => String(row.key)}
-        renderItem={({ item: row }) =>
-          row.key === 'add' ? (
-            <AddItemRow />
-          ) : (
-            <ChecklistRow
-              item={row}
-              listSort={listSort}
-              isActive={row.key === activeField}
-              isDraggable={isDraggable}
-              matchRanges={matchRangesByKey.get(row.key)}
-            />
-          )
-        }
+        renderItem={renderRow}
         onReorder={({ from, to }) => {
           const item = items[from];
           if (item !== undefined) checklistActions.moveItem(item.key, to - from);

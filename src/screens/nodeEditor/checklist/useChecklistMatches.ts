@@ -10,6 +10,11 @@ interface ChecklistMatches {
   readonly currentMatchKey: number | null;
 }
 
+const NO_MATCHES: Omit<ChecklistMatches, 'findState'> = {
+  matchRangesByKey: new Map(),
+  currentMatchKey: null,
+};
+
 /** Searches the items' text in displayed order, without their stored prefixes. */
 export function useChecklistMatches(items: Checklist, findProps: FindProps): ChecklistMatches {
   const isOpen = findProps.findQuery !== null;
@@ -21,11 +26,12 @@ export function useChecklistMatches(items: Checklist, findProps: FindProps): Che
   const { matchRanges } = findState;
 
   const matches = useMemo(() => {
+    if (matchRanges.length === 0) return NO_MATCHES;
     const matchRangesByKey = new Map<number, MatchRange[]>();
     let currentMatchKey: number | null = null;
     let startIndex = 0;
     let matchIndex = 0;
-    for (const item of matchRanges.length > 0 ? items : []) {
+    for (const item of items) {
       const endIndex = startIndex + item.text.length;
       const firstMatchIndex = matchIndex;
       while ((matchRanges[matchIndex]?.startIndex ?? Infinity) < endIndex) matchIndex += 1;

@@ -3,14 +3,14 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/controls/IconButton';
 import { SearchField } from '../../../components/controls/SearchField';
-import { BottomBar } from '../../../components/layout/BottomBar';
 import { AppText } from '../../../components/text/AppText';
 import { ColorTokensContext, useColorTokens } from '../../../hooks/useColorTokens';
 import { EDITOR_STRINGS } from '../../../strings/editorStrings';
 import { COLOR_TOKENS } from '../../../theme/colorTokens';
-import { SPACING_SCALE } from '../../../theme/layoutTokens';
+import { CORNER_RADII, SPACING_SCALE } from '../../../theme/layoutTokens';
 import { MAX_MATCH_COUNT, type FindProps, type FindState } from './useFindInNote';
 
 interface FindBarProps extends FindProps {
@@ -22,7 +22,8 @@ export function FindBar({
   onFindQueryChange,
   findState: { matchRanges, currentIndex, stepToMatch },
 }: FindBarProps): ReactElement | null {
-  const { scheme } = useColorTokens();
+  const colors = COLOR_TOKENS[useColorTokens().scheme];
+  const insets = useSafeAreaInsets();
   if (findQuery === null) return null;
 
   const matchCount = matchRanges.length;
@@ -39,8 +40,17 @@ export function FindBar({
     </AppText>
   );
   return (
-    <ColorTokensContext value={COLOR_TOKENS[scheme]}>
-      <BottomBar layout="toolbar">
+    <ColorTokensContext value={colors}>
+      <View
+        style={[
+          styles.bar,
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.separator,
+            marginBottom: insets.bottom + SPACING_SCALE.sm,
+          },
+        ]}
+      >
         <View style={styles.field}>
           <SearchField
             isOnSurface
@@ -69,12 +79,18 @@ export function FindBar({
           label={EDITOR_STRINGS.closeFind}
           onPress={() => onFindQueryChange(null)}
         />
-      </BottomBar>
+      </View>
     </ColorTokensContext>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    marginHorizontal: SPACING_SCALE.sm,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: CORNER_RADII.button,
+  },
   field: { flex: 1, padding: SPACING_SCALE.xs },
   counter: { paddingEnd: SPACING_SCALE.sm },
 });
