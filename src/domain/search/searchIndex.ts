@@ -6,7 +6,14 @@ import { mergeInSlices, sortInSlices } from '../sortInSlices';
 import { forEachInSlices, type TimeSlicer } from '../timeSlicer';
 import type { TreeNode } from '../treeNode';
 import { foldText } from './foldText';
-import { buildTrigramFilter, type TrigramFilter } from './trigramFilter';
+import {
+  addTextToFilter,
+  createTrigramFilter,
+  getCandidateMask,
+  hashTrigrams,
+  TEXTS_PER_FILTER,
+  type TrigramFilter,
+} from './trigramFilter';
 
 export interface SearchEntry {
   readonly node: TreeNode;
@@ -14,13 +21,16 @@ export interface SearchEntry {
   /** Null until a search first needs it. */
   foldedBody: string | null;
   /** Null until buildFilters reaches this entry. A search is slower without it, but as correct. */
-  trigramFilter: TrigramFilter | null;
+  filterIndex: number | null;
+  filterBit: number;
 }
 
 export interface SearchIndex {
   /** An entry for every node, most recently modified first. */
   getEntries: () => Promise<readonly SearchEntry[]>;
   buildFilters: (slicer: TimeSlicer) => Promise<void>;
+  /** By filterIndex, the filterBit of each entry that may contain all the terms. */
+  getCandidateMasks: (terms: readonly string[]) => number[];
 }
 
 export function getFoldedBody(entry: SearchEntry): string {
@@ -34,6 +44,7 @@ export function getFoldedBody(entry: SearchEntry): string {
 export function createSearchIndex(notebook: Notebook, createSlicer: () => TimeSlicer): SearchIndex {
   const { nodesById } = notebook.tree;
   const indexedNodes = new Set<TreeNode>();
+  const filters: TrigramFilter[] = [];
   let entries: readonly SearchEntry[] = [];
   let indexedRevision = -1;
   let runningUpdate: Promise<void> | null = null;
@@ -55,7 +66,8 @@ export function createSearchIndex(notebook: Notebook, createSlicer: () => TimeSl
         node,
         foldedTitle: foldText(getDisplayTitle(node)),
         foldedBody: null,
-        trigramFilter: null,
+        filterIndex: null,
+        filterBit: 0,
       });
     });
 
@@ -73,12 +85,34 @@ export function createSearchIndex(notebook: Notebook, createSlicer: () => TimeSl
     return entries;
   }
 
-  async function buildFilters(slicer: TimeSlicer): Promise<void> {
-    for (const entry of await getEntries()) {
-      entry.trigramFilter ??= buildTrigramFilter(`${entry.foldedTitle}\n${getFoldedBody(entry)}`);
+  async function buildFilter(group: readonly SearchEntry[], slicer: TimeSlicer): Promise<void> {
+    const textLength = group.reduce(
+      (sum, { node }) => sum + node.title.length + node.body.length,
+      0,
+    );
+    const filter = createTrigramFilter(textLength);
+    const filterIndex = filters.length;
+    filters.push(filter);
+    for (const [bitIndex, entry] of group.entries()) {
+      entry.filterIndex = filterIndex;
+      entry.filterBit = 1 << bitIndex;
+      addTextToFilter(filter, entry.foldedTitle, entry.filterBit);
+      addTextToFilter(filter, getFoldedBody(entry), entry.filterBit);
       if (slicer.isSliceOver()) await slicer.yieldToUi();
     }
   }
 
-  return { getEntries, buildFilters };
+  async function buildFilters(slicer: TimeSlicer): Promise<void> {
+    const newEntries = (await getEntries()).filter((entry) => entry.filterIndex === null);
+    for (let startIndex = 0; startIndex < newEntries.length; startIndex += TEXTS_PER_FILTER) {
+      await buildFilter(newEntries.slice(startIndex, startIndex + TEXTS_PER_FILTER), slicer);
+    }
+  }
+
+  function getCandidateMasks(terms: readonly string[]): number[] {
+    const hashes = terms.flatMap(hashTrigrams);
+    return filters.map((filter) => getCandidateMask(filter, hashes));
+  }
+
+  return { getEntries, buildFilters, getCandidateMasks };
 }

@@ -3,7 +3,6 @@ import type { TimeSlicer } from '../timeSlicer';
 import { includesAllTerms } from './foldText';
 import { createFilterPredicate, type SearchFilters } from './searchFilters';
 import { getFoldedBody, type SearchEntry, type SearchIndex } from './searchIndex';
-import { hashTrigrams, mayContainTrigrams } from './trigramFilter';
 
 export const FIRST_PAGE_SIZE = 20;
 
@@ -39,7 +38,7 @@ export async function searchNodes(
 ): Promise<SearchEntry[]> {
   const entries = await searchIndex.getEntries();
   const passesFilters = await createFilterPredicate(notebook, filters, slicer);
-  const trigramHashes = terms.flatMap(hashTrigrams);
+  const candidateMasks = searchIndex.getCandidateMasks(terms);
   const results: SearchEntry[] = [];
   const bodyCandidates: SearchEntry[] = [];
   let scannedLength = 0;
@@ -65,7 +64,9 @@ export async function searchNodes(
       await slicer.yieldToUi();
     }
     const entry = entries[index] as SearchEntry;
-    if (entry.trigramFilter !== null && !mayContainTrigrams(entry.trigramFilter, trigramHashes)) {
+    // A filter that was built after this search started has no mask.
+    const mask = entry.filterIndex === null ? undefined : candidateMasks[entry.filterIndex];
+    if (mask !== undefined && (mask & entry.filterBit) === 0) {
       continue;
     }
     const matchesTitle = isTitleMatch(entry, terms);

@@ -1,22 +1,29 @@
 import fc from 'fast-check';
-import { buildTrigramFilter, hashTrigrams, mayContainTrigrams } from './trigramFilter';
+import {
+  addTextToFilter,
+  createTrigramFilter,
+  getCandidateMask,
+  hashTrigrams,
+} from './trigramFilter';
 
-test('a filter accepts every substring of its text', () => {
+function listCandidates(texts, term) {
+  const filter = createTrigramFilter(10_000);
+  texts.forEach((text, index) => addTextToFilter(filter, text, 1 << index));
+  const mask = getCandidateMask(filter, hashTrigrams(term));
+  return texts.filter((_text, index) => (mask & (1 << index)) !== 0);
+}
+
+test('a text is a candidate for its own substring, at any bit', () => {
+  const textLists = fc.array(fc.string({ unit: 'binary' }), { minLength: 32, maxLength: 32 });
+
   fc.assert(
-    fc.property(
-      fc.array(fc.string({ unit: 'binary' }), { minLength: 3, maxLength: 3 }),
-      (parts) => {
-        expect(mayContainTrigrams(buildTrigramFilter(parts.join('')), hashTrigrams(parts[1]))).toBe(
-          true,
-        );
-      },
-    ),
+    fc.property(textLists, fc.nat(31), (texts, index) => {
+      expect(listCandidates(texts, texts[index].slice(1, 7))).toContain(texts[index]);
+    }),
     { seed: 1 },
   );
 });
 
-test('a filter rejects an unrelated word', () => {
-  expect(
-    mayContainTrigrams(buildTrigramFilter('zest of two lemons'), hashTrigrams('zeppelin')),
-  ).toBe(false);
+test('a text without the term is not a candidate', () => {
+  expect(listCandidates(['two lemons', 'a zeppelin'], 'lemon')).toEqual(['two lemons']);
 });

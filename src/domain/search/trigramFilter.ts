@@ -1,10 +1,12 @@
-// A Bloom filter over a text's three-character sequences. A text whose filter lacks one of a term's
-// trigrams cannot contain that term, so a search skips it without scanning it.
+/**
+ * Records which three-character sequences occur in up to 32 texts. A trigram's hash selects a word,
+ * in which each text has one bit. A text that lacks one of a term's trigrams cannot contain the term.
+ */
+export type TrigramFilter = Int32Array;
 
-/** 32-bit words. Without a JIT, a plain array is faster to read than a typed one. */
-export type TrigramFilter = readonly number[];
+export const TEXTS_PER_FILTER = 32;
 
-const CHARACTERS_PER_WORD = 8;
+const CHARACTERS_PER_WORD = 4;
 
 export function hashTrigrams(text: string): number[] {
   const hashes: number[] = [];
@@ -19,23 +21,19 @@ export function hashTrigrams(text: string): number[] {
   return hashes;
 }
 
-// The low five bits of a hash select the bit, and the others select the word.
-export function buildTrigramFilter(text: string): TrigramFilter {
-  const wordCount = 1 + Math.floor(text.length / CHARACTERS_PER_WORD);
-  const words = new Array<number>(wordCount).fill(0);
-  const hashes = hashTrigrams(text);
-  for (let index = 0; index < hashes.length; index += 1) {
-    const hash = hashes[index] as number;
-    (words[(hash >> 5) % wordCount] as number) |= 1 << (hash & 31);
-  }
-  return words;
+export function createTrigramFilter(totalTextLength: number): TrigramFilter {
+  return new Int32Array(1 + Math.floor(totalTextLength / CHARACTERS_PER_WORD));
 }
 
-export function mayContainTrigrams(words: TrigramFilter, hashes: readonly number[]): boolean {
+export function addTextToFilter(filter: TrigramFilter, text: string, textBit: number): void {
+  const wordCount = filter.length;
+  const hashes = hashTrigrams(text);
   for (let index = 0; index < hashes.length; index += 1) {
-    const hash = hashes[index] as number;
-    const word = words[(hash >> 5) % words.length] as number;
-    if ((word & (1 << (hash & 31))) === 0) return false;
+    (filter[(hashes[index] as number) % wordCount] as number) |= textBit;
   }
-  return true;
+}
+
+/** The bits of the texts that may contain all the trigrams. */
+export function getCandidateMask(filter: TrigramFilter, hashes: readonly number[]): number {
+  return hashes.reduce((mask, hash) => mask & (filter[hash % filter.length] as number), ~0);
 }
