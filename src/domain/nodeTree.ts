@@ -22,7 +22,7 @@ export function compareByPosition(left: TreeNode, right: TreeNode): number {
 
 export function buildNodeTree(nodes: readonly TreeNode[]): NodeTree {
   const tree: NodeTree = { nodesById: new Map(), childIdsByParentId: new Map() };
-  for (const node of nodes) tree.nodesById.set(node.id, node);
+  nodes.forEach((node) => tree.nodesById.set(node.id, node));
   attachToParents(tree, nodes);
   return tree;
 }

@@ -100,6 +100,14 @@ export async function readDatabase(keyValueStore: KeyValueStore): Promise<Databa
   }
 }
 
+// Without a JIT, flatMap takes several times as long as this loop.
+function concatenateRecords(shards: readonly Shard[]): unknown[] {
+  const records: unknown[] = [];
+  // The shard size bounds the argument count.
+  for (const shard of shards) records.push(...shard.records);
+  return records;
+}
+
 export function getStoredRecords({ shards }: DatabaseContents): StoredRecords {
-  return mapCollections((name) => shards[name].flatMap((shard) => shard.records)) as StoredRecords;
+  return mapCollections((name) => concatenateRecords(shards[name])) as StoredRecords;
 }
