@@ -60,7 +60,6 @@ export const ChildList = memo(function ChildList({
       dragEnabled={isDraggable}
       keyExtractor={(childId) => childId}
       renderItem={renderRow}
-      initialNumToRender={8}
       onReorder={({ from, to }) => {
         const nodeId = childIds[from];
         if (nodeId !== undefined) tree.getState().reorderNode(nodeId, to);
