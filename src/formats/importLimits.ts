@@ -17,19 +17,23 @@ const MAX_ENTRIES_PER_NODE = 3;
 
 export function assertNodeCount(nodeCount: number): void {
   if (nodeCount > MAX_NODE_COUNT) {
-    throw new ImportRejectedError(IMPORT_REJECTIONS.tooManyNodes(MAX_NODE_COUNT));
+    throw new ImportRejectedError(IMPORT_REJECTIONS.formatTooManyNodes(MAX_NODE_COUNT));
   }
 }
 
 export function assertTextSize(sizeBytes: number): void {
   if (sizeBytes > MAX_TEXT_BYTES) {
-    throw new ImportRejectedError(IMPORT_REJECTIONS.textTooLarge(MAX_TEXT_BYTES / BYTES_PER_MB));
+    throw new ImportRejectedError(
+      IMPORT_REJECTIONS.formatTextTooLarge(MAX_TEXT_BYTES / BYTES_PER_MB),
+    );
   }
 }
 
 export function assertExpandedSize(expandedBytes: number): void {
   if (expandedBytes > MAX_FILE_BYTES) {
-    throw new ImportRejectedError(IMPORT_REJECTIONS.archiveTooLarge(MAX_FILE_BYTES / BYTES_PER_GB));
+    throw new ImportRejectedError(
+      IMPORT_REJECTIONS.formatArchiveTooLarge(MAX_FILE_BYTES / BYTES_PER_GB),
+    );
   }
 }
 

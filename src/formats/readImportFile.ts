@@ -14,7 +14,9 @@ export async function readImportFile(request: ImportRequest): Promise<ImportedNo
   const { sizeBytes } = request.reader;
   if (sizeBytes === 0) throw new ImportRejectedError(IMPORT_REJECTIONS.emptyFile);
   if (sizeBytes > MAX_FILE_BYTES && !request.isOwnBackup) {
-    throw new ImportRejectedError(IMPORT_REJECTIONS.fileTooLarge(MAX_FILE_BYTES / BYTES_PER_GB));
+    throw new ImportRejectedError(
+      IMPORT_REJECTIONS.formatFileTooLarge(MAX_FILE_BYTES / BYTES_PER_GB),
+    );
   }
 
   const reportProgress = throttleProgress(request.onProgress);

@@ -21,31 +21,32 @@ export const IMPORT_REJECTIONS = {
   invalidXml: 'This file is damaged: it isn’t valid XML. Export it again.',
   damagedArchive: 'This archive is damaged or incomplete. Download or create it again.',
   encryptedArchive: 'This archive has a password. Zip the notes again without one.',
-  noNotes: (warnings: readonly string[]) =>
+  formatNoNotes: (warnings: readonly string[]) =>
     ['There are no notes to import in this file.', ...warnings].join(' '),
-  newerVersion: (version: number) =>
+  formatNewerVersion: (version: number) =>
     `This file comes from a newer version of Fernfold (file version ${version}). Update the app, then import it.`,
-  invalidSection: (section: string) =>
+  formatInvalidSection: (section: string) =>
     `This file is damaged: its ${quoteName(section)} part is missing, repeated or not valid.`,
-  invalidRecord: (section: string, recordNumber: number, field: string) =>
+  formatInvalidRecord: (section: string, recordNumber: number, field: string) =>
     `This file is damaged: entry ${formatNumber(recordNumber)} of ${quoteName(section)} has no valid ${quoteName(field)}.`,
-  duplicateId: (id: string) =>
+  formatDuplicateId: (id: string) =>
     `This file is damaged: two entries have the same id, ${quoteName(id)}.`,
-  parentCycle: (title: string) =>
+  formatParentCycle: (title: string) =>
     `This file is damaged: the folder ${quoteName(title)} is inside itself.`,
-  fileTooLarge: (gigabytes: number) => `This file is over the import limit of ${gigabytes} GB.`,
-  archiveTooLarge: (gigabytes: number) =>
+  formatFileTooLarge: (gigabytes: number) =>
+    `This file is over the import limit of ${gigabytes} GB.`,
+  formatArchiveTooLarge: (gigabytes: number) =>
     `Once unpacked, this archive is over the import limit of ${gigabytes} GB.`,
-  tooManyNodes: (maxCount: number) =>
+  formatTooManyNodes: (maxCount: number) =>
     `This file is over the import limit of ${formatNumber(maxCount)} notes and folders.`,
-  imageTooLarge: (megabytes: number) =>
+  formatImageTooLarge: (megabytes: number) =>
     `A picture in this file is over the import limit of ${megabytes} MB.`,
-  textTooLarge: (megabytes: number) =>
+  formatTextTooLarge: (megabytes: number) =>
     `A text in this file is over the import limit of ${megabytes} MB.`,
 };
 
 /** Sentences without their full stop, so that formatImportWarning can append names. */
-const IMPORT_WARNINGS = {
+const WARNING_FORMATTERS_BY_KIND = {
   orphanedNode: (count) =>
     `${formatCount(count, 'item')} will go to the top level, because the folder is missing from the file`,
   longTitle: (count) => `${formatCount(count, 'long title')} will continue in the note’s text`,
@@ -78,7 +79,7 @@ const IMPORT_WARNINGS = {
     `A date that can’t be read will be replaced in ${formatCount(count, 'note')}`,
 } satisfies Record<string, (count: number) => string>;
 
-export type ImportWarningKind = keyof typeof IMPORT_WARNINGS;
+export type ImportWarningKind = keyof typeof WARNING_FORMATTERS_BY_KIND;
 
 /** `names` are the first of the `count` notes or files that the warning is about. */
 export function formatImportWarning(
@@ -87,7 +88,7 @@ export function formatImportWarning(
   names: readonly string[],
 ): string {
   const remainder = count > names.length ? ` and ${formatNumber(count - names.length)} more` : '';
-  return `${IMPORT_WARNINGS[kind](count)}: ${names.map(quoteName).join(', ')}${remainder}.`;
+  return `${WARNING_FORMATTERS_BY_KIND[kind](count)}: ${names.map(quoteName).join(', ')}${remainder}.`;
 }
 
 /** Text that readers put into notes and writers put into files. */
@@ -98,6 +99,6 @@ export const FORMAT_LABELS = {
   completedKeyword: 'Completed',
   outlineTitle: 'Fernfold notes',
   deepFoldersDirectory: 'Deeply nested folders',
-  partSuffix: (partNumber: number) => ` (${partNumber})`,
-  dueDateSuffix: (date: string) => ` (due ${date})`,
+  formatPartSuffix: (partNumber: number) => ` (${partNumber})`,
+  formatDueDateSuffix: (date: string) => ` (due ${date})`,
 };

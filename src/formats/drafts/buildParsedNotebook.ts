@@ -29,7 +29,7 @@ export async function buildParsedNotebook(
 ): Promise<ParsedNotebook> {
   // A file of only trashed notes is valid; its review shows how many were skipped.
   if (drafts.length === 0 && !warningLog.hasWarning('trashedNote')) {
-    throw new ImportRejectedError(IMPORT_REJECTIONS.noNotes(warningLog.formatWarnings()));
+    throw new ImportRejectedError(IMPORT_REJECTIONS.formatNoNotes(warningLog.formatWarnings()));
   }
 
   const nodeIds = new Map<NodeDraft, string>();

@@ -40,7 +40,7 @@ function writeTasks(tasks: EnexElement[], converter: HtmlTextConverter): void {
     let text = findText(task, 'title').replace(/\s+/g, ' ');
     const dueAt = parseTimestamp(findText(task, 'duedate'));
     if (dueAt !== null) {
-      text += FORMAT_LABELS.dueDateSuffix(formatDueDate(dueAt, findText(task, 'timezone')));
+      text += FORMAT_LABELS.formatDueDateSuffix(formatDueDate(dueAt, findText(task, 'timezone')));
     }
     converter.addTaskLine(findText(task, 'taskstatus') === 'completed', text);
   }

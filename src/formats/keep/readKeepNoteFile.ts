@@ -14,9 +14,9 @@ export async function readKeepNoteFile(context: ImportContext): Promise<ParsedNo
   const result = keepNoteSchema.safeParse(json);
   if (!result.success) {
     const field = result.error.issues[0]?.path[0];
-    const { wrongFormat, invalidSection } = IMPORT_REJECTIONS;
+    const { wrongFormat, formatInvalidSection } = IMPORT_REJECTIONS;
     throw new ImportRejectedError(
-      field === undefined ? wrongFormat : invalidSection(String(field)),
+      field === undefined ? wrongFormat : formatInvalidSection(String(field)),
     );
   }
   const files = [{ path: context.fileName, note: result.data }];

@@ -44,7 +44,7 @@ export class FileNameAllocator {
     let stem = baseStem;
     while (this.lastNumbers.has(getCollisionKey(stem))) {
       number += 1;
-      stem = baseStem + FORMAT_LABELS.partSuffix(number);
+      stem = baseStem + FORMAT_LABELS.formatPartSuffix(number);
     }
     this.lastNumbers.set(getCollisionKey(stem), 1);
     this.lastNumbers.set(baseKey, number);

@@ -27,7 +27,7 @@ function assertSupportedHeader(sections: Sections): void {
   }
   const version = sections.get('version');
   if (typeof version === 'number' && version > EXPORT_VERSION) {
-    throw new ImportRejectedError(IMPORT_REJECTIONS.newerVersion(version));
+    throw new ImportRejectedError(IMPORT_REJECTIONS.formatNewerVersion(version));
   }
 }
 
@@ -40,7 +40,9 @@ async function readSections(
   let stagedImages: StagedImages = new Map();
 
   await scanner.readObject(async (key) => {
-    if (sections.has(key)) throw new ImportRejectedError(IMPORT_REJECTIONS.invalidSection(key));
+    if (sections.has(key)) {
+      throw new ImportRejectedError(IMPORT_REJECTIONS.formatInvalidSection(key));
+    }
     if (key === 'images' && scanner.peekCharacter() === '{') {
       stagedImages = await readImageSection(scanner, context);
       sections.set(key, stagedImages);
@@ -70,14 +72,16 @@ async function parseRecords<Output>(
   { slicer }: ImportContext,
 ): Promise<Output[]> {
   if (!Array.isArray(section)) {
-    throw new ImportRejectedError(IMPORT_REJECTIONS.invalidSection(sectionName));
+    throw new ImportRejectedError(IMPORT_REJECTIONS.formatInvalidSection(sectionName));
   }
   const records: Output[] = [];
   await forEachInSlices<unknown>(section, slicer, (element, index) => {
     const result = schema.safeParse(element);
     if (!result.success) {
       const field = String(result.error.issues[0]?.path[0] ?? 'id');
-      throw new ImportRejectedError(IMPORT_REJECTIONS.invalidRecord(sectionName, index + 1, field));
+      throw new ImportRejectedError(
+        IMPORT_REJECTIONS.formatInvalidRecord(sectionName, index + 1, field),
+      );
     }
     records.push(result.data);
   });
@@ -97,7 +101,7 @@ export async function readExportFile(context: ImportContext): Promise<ParsedNote
   const { sections, stagedImages } = await readSections(context);
   if (!sections.has('format')) throw new ImportRejectedError(IMPORT_REJECTIONS.wrongFormat);
   if (sections.get('version') !== EXPORT_VERSION) {
-    throw new ImportRejectedError(IMPORT_REJECTIONS.invalidSection('version'));
+    throw new ImportRejectedError(IMPORT_REJECTIONS.formatInvalidSection('version'));
   }
 
   const nodes: TreeNode[] = await parseRecords('nodes', sections.get('nodes'), nodeSchema, context);

@@ -13,7 +13,9 @@ export type StagedImages = ReadonlyMap<string, string | null>;
 async function readImage(scanner: JsonScanner, request: ImportRequest): Promise<Uint8Array | null> {
   function assertSize(sizeBytes: number, maxBytes: number): void {
     if (request.isOwnBackup || sizeBytes <= maxBytes) return;
-    throw new ImportRejectedError(IMPORT_REJECTIONS.imageTooLarge(MAX_IMAGE_BYTES / BYTES_PER_MB));
+    throw new ImportRejectedError(
+      IMPORT_REJECTIONS.formatImageTooLarge(MAX_IMAGE_BYTES / BYTES_PER_MB),
+    );
   }
 
   const source = await scanner.readValueBytes((sizeBytes) =>

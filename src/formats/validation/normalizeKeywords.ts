@@ -24,7 +24,7 @@ export async function normalizeKeywords(
   const keywordsByNameKey = new Map<string, Keyword>();
   const unifiedIds = new Map<string, string>();
   await forEachInSlices(records.keywords, slicer, ({ id, name: sourceName }) => {
-    if (unifiedIds.has(id)) throw new ImportRejectedError(IMPORT_REJECTIONS.duplicateId(id));
+    if (unifiedIds.has(id)) throw new ImportRejectedError(IMPORT_REJECTIONS.formatDuplicateId(id));
     const fullName = normalizeKeywordName(sourceName);
     if (fullName === '') return;
     const name = truncateText(fullName, MAX_KEYWORD_LENGTH).trimEnd();

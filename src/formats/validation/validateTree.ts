@@ -13,7 +13,7 @@ async function assertNoCycle(nodesById: Map<string, TreeNode>, slicer: TimeSlice
       if (slicer.isSliceOver()) await slicer.yieldToUi();
       const walkStart = walkStartsById.get(node.id);
       if (walkStart === startNode) {
-        throw new ImportRejectedError(IMPORT_REJECTIONS.parentCycle(node.title));
+        throw new ImportRejectedError(IMPORT_REJECTIONS.formatParentCycle(node.title));
       }
       if (walkStart !== undefined) break;
       walkStartsById.set(node.id, startNode);
@@ -31,7 +31,7 @@ export async function validateTree(
   const parentIds = new Set<string | null>();
   await forEachInSlices(nodes, slicer, (node) => {
     if (nodesById.has(node.id)) {
-      throw new ImportRejectedError(IMPORT_REJECTIONS.duplicateId(node.id));
+      throw new ImportRejectedError(IMPORT_REJECTIONS.formatDuplicateId(node.id));
     }
     nodesById.set(node.id, node);
     parentIds.add(node.parentId);
