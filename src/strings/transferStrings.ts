@@ -18,7 +18,6 @@ export const IMPORT_STRINGS = {
   importing: 'Importing…',
   formatRejectedTitle: (fileName: string): string => `Can’t import “${fileName}”`,
   unchanged: 'Your notes are unchanged.',
-  noNotes: 'This file holds no notes.',
   readFailed: 'Couldn’t read that file. Your notes are unchanged.',
   importFailed: 'The import failed. Your notes are unchanged.',
   figures: {

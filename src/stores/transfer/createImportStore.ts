@@ -4,6 +4,7 @@ import { getBackupPath } from '../../storage/backupFiles';
 import { readRecordsFile } from '../../storage/readRecordsFile';
 import { consumeTemporaryFile, removeTemporaryFiles } from '../../storage/temporaryFiles';
 import { BACKUP_STRINGS } from '../../strings/backupStrings';
+import { IMPORT_REJECTIONS } from '../../strings/formatStrings';
 import { IMPORT_STRINGS } from '../../strings/transferStrings';
 import type { CoreStores } from '../createCoreStores';
 import { getStepControls, type OperationControls } from '../createOperationStore';
@@ -58,9 +59,7 @@ export function createImportStore(
         isOwnBackup: false,
       });
       if (notebook.nodes.length === 0) {
-        throw new ImportRejectedError(
-          [IMPORT_STRINGS.noNotes, ...notebook.warnings.slice(0, 3)].join(' '),
-        );
+        throw new ImportRejectedError(IMPORT_REJECTIONS.formatNoNotes(notebook.warnings));
       }
       return { status: 'validated', fileName, sizeBytes: reader.sizeBytes, notebook };
     } catch (error) {
