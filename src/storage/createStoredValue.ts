@@ -1,6 +1,7 @@
 import type { ZodType } from 'zod';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import type { WriteQueue } from './createWriteQueue';
+import { readJsonValue } from './readJsonValue';
 
 /** A small JSON value under a key of its own, outside the notebook's commits. */
 export interface StoredValue<Value> {
@@ -24,10 +25,7 @@ export function createStoredValue<Value>(
   }
 
   return {
-    readValue: async () => {
-      const json = await keyValueStore.getItem(key);
-      return json === null ? null : schema.parse(JSON.parse(json));
-    },
+    readValue: () => readJsonValue(keyValueStore, key, schema),
     saveValue: (value) => {
       latestValue = value;
       writeQueue.scheduleWrite(writeLatestValue);

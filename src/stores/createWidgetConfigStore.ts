@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { WIDGET_MODES, type WidgetConfig } from '../domain/widgetConfig';
 import type { KeyValueStore } from '../services/KeyValueStore';
+import { readJsonValue } from '../storage/readJsonValue';
 
 const widgetConfigSchema = z.object({
   widgetId: z.string(),
@@ -27,9 +28,12 @@ export function createWidgetConfigStore(keyValueStore: KeyValueStore): WidgetCon
   return {
     readConfig: async (widgetId) => {
       try {
-        const json = await keyValueStore.getItem(getConfigKey(widgetId));
-        if (json === null) return { widgetId, mode: 'list', nodeId: null };
-        return widgetConfigSchema.parse(JSON.parse(json));
+        const config = await readJsonValue(
+          keyValueStore,
+          getConfigKey(widgetId),
+          widgetConfigSchema,
+        );
+        return config ?? { widgetId, mode: 'list', nodeId: null };
       } catch {
         return 'unreadable';
       }
