@@ -71,6 +71,7 @@ describe('an opened result', () => {
     [['Next match'], '2 of 2'],
     [['Previous match'], '2 of 2'],
   ])('after %j, the current match is %s', async (buttonNames, expectedCounter) => {
+    // Unchecked, the list's progress no longer has the same text as the match counter.
     await pressControl('checkbox', 'lemon curd');
 
     await pressButtons(...buttonNames);
