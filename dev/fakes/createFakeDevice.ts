@@ -92,6 +92,7 @@ export function createFakeDevice(disk: FakeDisk = createFakeDisk()): FakeDevice 
       setWindowBackground: createRecorder('setWindowBackground'),
       hideSplashScreen: createRecorder('hideSplashScreen'),
     },
+    taskScheduler: { waitForIdle: () => new Promise((resolve) => setTimeout(resolve, 0)) },
   };
 
   return {

@@ -80,5 +80,8 @@ export function connectToBrowser(device: FakeDevice): UiServices {
         return services.speechInput.start();
       },
     },
+    taskScheduler: {
+      waitForIdle: () => scheduler.postTask(() => undefined, { priority: 'background' }),
+    },
   };
 }

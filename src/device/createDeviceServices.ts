@@ -7,6 +7,7 @@ import type { UiServices } from '../services/AppServices';
 import { createDeviceAppShortcuts } from './createDeviceAppShortcuts';
 import { createDeviceFileStore } from './createDeviceFileStore';
 import { createDeviceScreenPrivacy } from './createDeviceScreenPrivacy';
+import { createDeviceTaskScheduler } from './createDeviceTaskScheduler';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
 import { deviceAuthenticator } from './deviceAuthenticator';
 import { deviceClipboard } from './deviceClipboard';
@@ -56,6 +57,7 @@ export function createDeviceServices(): UiServices {
     shareSheet: deviceShareSheet,
     speechInput: createDeviceSpeechInput(),
     systemAppearance: deviceSystemAppearance,
+    taskScheduler: createDeviceTaskScheduler(),
     PopupMenu: DevicePopupMenu,
   };
 }

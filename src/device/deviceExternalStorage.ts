@@ -1,7 +1,7 @@
 import { Directory, File, FileMode } from 'expo-file-system';
 import { createTimeSlicer } from '../services/createTimeSlicer';
 import type { ExternalStorage } from '../services/ExternalStorage';
-import { deviceAppLifecycle } from './deviceAppLifecycle';
+import { createDeviceTaskScheduler } from './createDeviceTaskScheduler';
 import { hasErrorCode } from './hasErrorCode';
 import { removeIfPresent } from './removeIfPresent';
 
@@ -14,7 +14,7 @@ const VOLUME_PREFIX = /^[^:]+:(?=.)/;
 // can close the descriptor of a handle on a document. Appending has neither fault.
 async function copyInChunks(sourceFile: File, targetFile: File): Promise<void> {
   const sizeBytes = sourceFile.size;
-  const timeSlicer = createTimeSlicer(deviceAppLifecycle);
+  const timeSlicer = createTimeSlicer(createDeviceTaskScheduler());
   const sourceHandle = sourceFile.open(FileMode.ReadOnly);
   try {
     for (let offset = 0; offset < sizeBytes; offset += CHUNK_SIZE_BYTES) {

@@ -19,6 +19,7 @@ import type { ShareReceiver } from './ShareReceiver';
 import type { ShareSheet } from './ShareSheet';
 import type { SpeechInput } from './SpeechInput';
 import type { SystemAppearance } from './SystemAppearance';
+import type { TaskScheduler } from './TaskScheduler';
 import type { TextClipboard } from './TextClipboard';
 
 /** Everything that the app needs from the device. The entry point supplies it. */
@@ -48,6 +49,7 @@ export interface AppServices {
   readonly shareSheet: ShareSheet;
   readonly speechInput: SpeechInput;
   readonly systemAppearance: SystemAppearance;
+  readonly taskScheduler: TaskScheduler;
 }
 
 /** What a React root needs in addition. Stores run without it. */

@@ -31,7 +31,7 @@ export interface CoreStores {
 
 export function createCoreStores(services: AppServices): CoreStores {
   const createSlicer = (signal?: AbortSignal): TimeSlicer =>
-    createTimeSlicer(services.appLifecycle, signal);
+    createTimeSlicer(services.taskScheduler, signal);
   const banners = createBannerStore();
   const notices = createNoticeStore();
   const writeQueue = createWriteQueue(services.appLifecycle, updateSaveBanner);

@@ -80,7 +80,7 @@ export function createOperationStore(
         set({ operation });
         try {
           return await task({
-            slicer: createTimeSlicer(services.appLifecycle, abortController.signal),
+            slicer: createTimeSlicer(services.taskScheduler, abortController.signal),
             onProgress: throttleProgress((fraction) =>
               set({ operation: { ...operation, percent: Math.floor(fraction * 100) } }),
             ),

@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 import { isBackupDue, selectBackupsToPrune, type Backup } from '../../domain/backupPolicy';
 import type { Notebook } from '../../domain/notebook';
-import { OperationCancelledError, type TimeSlicer } from '../../domain/timeSlicer';
+import { OperationCancelledError } from '../../domain/timeSlicer';
 import { getBackupPath, listBackups, writeBackupFile } from '../../storage/backupFiles';
 import { createTaskQueue } from '../../storage/createTaskQueue';
-import { MANIFEST_KEY } from '../../storage/databaseLayout';
 import { isStorageFull } from '../../storage/isStorageFull';
 import { BACKUP_STRINGS } from '../../strings/backupStrings';
 import { COMMON_STRINGS } from '../../strings/commonStrings';
@@ -45,7 +44,7 @@ export function createBackupStore(
     writeQueue,
     createSlicer,
   } = core;
-  const { appLifecycle, documentFiles, keyValueStore } = services;
+  const { documentFiles } = services;
   const { imageFiles } = storage;
   const enqueueTask = createTaskQueue();
   let protectedFileName: string | null = null;
@@ -53,21 +52,6 @@ export function createBackupStore(
   // Also true before the database is opened, so an unreadable database never displaces a backup.
   function isNotebookEmpty(): boolean {
     return tree.getState().notebook.tree.nodesById.size === 0;
-  }
-
-  // In the background a slicer cannot wait for a timer. Waiting for a native call instead lets the
-  // resume event and touches through when the user returns during a long backup.
-  function createBackgroundSlicer(): TimeSlicer {
-    const slicer = createSlicer();
-    return {
-      isSliceOver: slicer.isSliceOver,
-      yieldToUi: async () => {
-        if (appLifecycle.getState() === 'background') {
-          await Promise.allSettled([keyValueStore.getItem(MANIFEST_KEY)]);
-        }
-        await slicer.yieldToUi();
-      },
-    };
   }
 
   async function lacksSpaceForBackup(): Promise<boolean> {
@@ -149,10 +133,7 @@ export function createBackupStore(
           }
           // Unsaved edits come first, because the system can suspend the app at any moment.
           await writeQueue.flushPendingWrites();
-          await writeRegularBackup({
-            slicer: createBackgroundSlicer(),
-            onProgress: () => undefined,
-          });
+          await writeRegularBackup({ slicer: createSlicer(), onProgress: () => undefined });
         }),
 
       backUpNow: async () => {

@@ -1,0 +1,4 @@
+export interface TaskScheduler {
+  /** Resolves once pending events and renders have run, in the background too. */
+  waitForIdle: () => Promise<void>;
+}
