@@ -21,8 +21,8 @@ export function createFakeFileStore(
 ): FileStore {
   const getUri = (path: string): string => `${rootUri}/${path}`;
 
-  function listEntries(directoryPath: string): [string, Uint8Array][] {
-    return [...filesByUri].filter(([uri]) => uri.startsWith(getUri(`${directoryPath}/`)));
+  function listUris(directoryPath: string): string[] {
+    return [...filesByUri.keys()].filter((uri) => uri.startsWith(getUri(`${directoryPath}/`)));
   }
 
   function createFile(path: string, sourceUri: string): void {
@@ -33,13 +33,11 @@ export function createFakeFileStore(
   return {
     getUri,
     hasFile: (path) => filesByUri.has(getUri(path)),
+    getFileSize: (path) => filesByUri.get(getUri(path))?.length ?? 0,
     getAvailableBytes: () => (conditions.isStorageFull ? 0 : 64e9),
     listFiles: (directoryPath) => {
       conditions.beforeOperation('listFiles', directoryPath);
-      return listEntries(directoryPath).map(([uri, bytes]) => ({
-        name: uri.slice(uri.lastIndexOf('/') + 1),
-        sizeBytes: bytes.length,
-      }));
+      return listUris(directoryPath).map((uri) => uri.slice(uri.lastIndexOf('/') + 1));
     },
     openReader: (path) => {
       conditions.beforeOperation('openReader', path);
@@ -84,7 +82,7 @@ export function createFakeFileStore(
     },
     removeDirectory: (directoryPath) => {
       conditions.beforeOperation('removeDirectory', directoryPath);
-      for (const [uri] of listEntries(directoryPath)) filesByUri.delete(uri);
+      for (const uri of listUris(directoryPath)) filesByUri.delete(uri);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { ByteReader, ByteWriter, FileEntry, FileStore } from '../services/FileStore';
+import type { ByteReader, ByteWriter, FileStore } from '../services/FileStore';
 import { removeIfPresent } from './removeIfPresent';
 
 export function createDeviceFileStore(rootDirectory: Directory): FileStore {
@@ -30,13 +30,13 @@ export function createDeviceFileStore(rootDirectory: Directory): FileStore {
     return file;
   }
 
-  function listFiles(directoryPath: string): FileEntry[] {
+  function listFiles(directoryPath: string): string[] {
     const directory = getDirectory(directoryPath);
     if (!directory.exists) return [];
     return directory
       .list()
       .filter((entry) => entry instanceof File)
-      .map((file) => ({ name: file.name, sizeBytes: file.size }));
+      .map((file) => file.name);
   }
 
   function openReader(path: string): ByteReader {
@@ -81,6 +81,10 @@ export function createDeviceFileStore(rootDirectory: Directory): FileStore {
   return {
     getUri,
     hasFile: (path) => getFile(path).exists,
+    getFileSize: (path) => {
+      const file = getFile(path);
+      return file.exists ? file.size : 0;
+    },
     listFiles,
     openReader,
     openWriter,

@@ -1,8 +1,3 @@
-export interface FileEntry {
-  readonly name: string;
-  readonly sizeBytes: number;
-}
-
 export interface ByteReader {
   readonly sizeBytes: number;
   /** Returns fewer than byteCount bytes only at the end of the file. */
@@ -22,8 +17,10 @@ export interface ByteWriter {
 export interface FileStore {
   getUri: (path: string) => string;
   hasFile: (path: string) => boolean;
-  /** Lists files, not subdirectories. A missing directory is empty. */
-  listFiles: (directoryPath: string) => FileEntry[];
+  /** In bytes. A missing file has size 0. */
+  getFileSize: (path: string) => number;
+  /** The names of the files, not of subdirectories. A missing directory is empty. */
+  listFiles: (directoryPath: string) => string[];
   openReader: (path: string) => ByteReader;
   /** Truncates an existing file. */
   openWriter: (path: string) => ByteWriter;

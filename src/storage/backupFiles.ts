@@ -2,7 +2,7 @@ import type { Backup } from '../domain/backupPolicy';
 import { compareByCodeUnit } from '../domain/compareText';
 import type { ExportRequest } from '../formats/exportTypes';
 import { writeExportFile } from '../formats/treenotes/writeExportFile';
-import type { FileEntry, FileStore } from '../services/FileStore';
+import type { FileStore } from '../services/FileStore';
 import { writeRecordsFile } from './writeRecordsFile';
 
 const BACKUP_DIRECTORY = 'backups';
@@ -16,12 +16,12 @@ function formatFileName(createdAt: string, nodeCount: number, isSafetyBackup: bo
   return `fernfold-${isSafetyBackup ? 'safety' : 'backup'}-${createdAt.replace(/[:.]/g, '-')}-${nodeCount}.json`;
 }
 
-function parseBackupFile({ name, sizeBytes }: FileEntry): Backup | null {
-  const match = FILE_NAME_PATTERN.exec(name);
+function parseBackupFile(fileName: string, sizeBytes: number): Backup | null {
+  const match = FILE_NAME_PATTERN.exec(fileName);
   if (match === null) return null;
   const [, kind, date, hours, minutes, seconds, milliseconds, nodeCount] = match;
   return {
-    fileName: name,
+    fileName,
     createdAt: `${date}T${hours}:${minutes}:${seconds}.${milliseconds}Z`,
     sizeBytes,
     nodeCount: Number(nodeCount),
@@ -37,7 +37,7 @@ export function getBackupPath(fileName: string): string {
 export function listBackups(documentFiles: FileStore): Backup[] {
   return documentFiles
     .listFiles(BACKUP_DIRECTORY)
-    .flatMap((file) => parseBackupFile(file) ?? [])
+    .flatMap((name) => parseBackupFile(name, documentFiles.getFileSize(getBackupPath(name))) ?? [])
     .sort((left, right) => compareByCodeUnit(right.createdAt, left.createdAt));
 }
 

@@ -15,7 +15,6 @@ export interface ImageFiles {
   addImageIfReadable: (sourceUri: string) => Promise<string | null>;
   addImageCopy: (sourceUri: string) => Promise<string>;
   openImage: (imagePath: string) => ByteReader | null;
-  getSizesByPath: () => Map<string, number>;
   /** No file is removed during the task, so it can write images first and refer to them after. */
   suspendCleanup: <Result>(task: () => Promise<Result>) => Promise<Result>;
   /** Marks a file for the next cleanup, which keeps it if anything still refers to it. */
@@ -39,6 +38,7 @@ export function createImageFiles({
 }: ImageFilesOptions): ImageFiles {
   const releasedPaths = new Set<string>();
   let suspensionCount = 0;
+  let isFullCleanupPending = false;
 
   // A new file starts as released, so a failed or cancelled operation leaves nothing behind.
   function createImagePath(): string {
@@ -56,13 +56,20 @@ export function createImageFiles({
     return imagePath;
   }
 
-  function getSizesByPath(): Map<string, number> {
-    const files = documentFiles.listFiles(IMAGE_DIRECTORY);
-    return new Map(files.map((file) => [`${IMAGE_DIRECTORY}/${file.name}`, file.sizeBytes]));
+  function releaseStoredImages(): void {
+    try {
+      const fileNames = documentFiles.listFiles(IMAGE_DIRECTORY);
+      for (const fileName of fileNames) releasedPaths.add(`${IMAGE_DIRECTORY}/${fileName}`);
+      isFullCleanupPending = false;
+    } catch {
+      // Leftover files put no data at risk, and the next cleanup lists them again.
+    }
   }
 
   async function removeUnreferencedImages(): Promise<void> {
-    if (suspensionCount > 0 || releasedPaths.size === 0) return;
+    if (suspensionCount > 0) return;
+    if (isFullCleanupPending) releaseStoredImages();
+    if (releasedPaths.size === 0) return;
     const candidatePaths = [...releasedPaths];
     const referencedPaths = await getCommittedImagePaths();
     if (referencedPaths === null) return;
@@ -96,7 +103,6 @@ export function createImageFiles({
     },
     openImage: (imagePath) =>
       documentFiles.hasFile(imagePath) ? documentFiles.openReader(imagePath) : null,
-    getSizesByPath,
     suspendCleanup: async (task) => {
       suspensionCount += 1;
       try {
@@ -107,12 +113,9 @@ export function createImageFiles({
       }
     },
     releaseImage: (imagePath) => releasedPaths.add(imagePath),
+    // The directory is listed by the cleanup, which keeps that work out of the launch.
     releaseAllImages: () => {
-      try {
-        for (const imagePath of getSizesByPath().keys()) releasedPaths.add(imagePath);
-      } catch {
-        // Leftover files put no data at risk, and the next launch lists them again.
-      }
+      isFullCleanupPending = true;
     },
     removeUnreferencedImages,
   };

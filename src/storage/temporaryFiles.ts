@@ -1,5 +1,7 @@
 import { v4 as createUuid } from 'uuid';
+import type { TimeSlicer } from '../domain/timeSlicer';
 import type { FileStore } from '../services/FileStore';
+import { writeFileBytes } from './writeFileBytes';
 
 /** The app's directories in the cache. */
 export const TEMPORARY_DIRECTORIES = {
@@ -23,6 +25,25 @@ export function removeTemporaryFiles(
   directoryName: keyof typeof TEMPORARY_DIRECTORIES,
 ): void {
   attemptRemoval(() => cacheFiles.removeDirectory(TEMPORARY_DIRECTORIES[directoryName]));
+}
+
+/** Holds an imported image until the user has reviewed the import. Returns its path. */
+export function stageImage(cacheFiles: FileStore, bytes: Uint8Array): string {
+  const path = `${TEMPORARY_DIRECTORIES.stagedImages}/${createUuid()}.jpg`;
+  writeFileBytes(cacheFiles, path, bytes);
+  return path;
+}
+
+/** Removes the images that are staged now. The next import can start before this finishes. */
+export async function removeStagedImages(cacheFiles: FileStore, slicer: TimeSlicer): Promise<void> {
+  try {
+    for (const fileName of cacheFiles.listFiles(TEMPORARY_DIRECTORIES.stagedImages)) {
+      cacheFiles.removeFile(`${TEMPORARY_DIRECTORIES.stagedImages}/${fileName}`);
+      if (slicer.isSliceOver()) await slicer.yieldToUi();
+    }
+  } catch {
+    // No data is at risk, and the next launch removes the whole directory.
+  }
 }
 
 /**

@@ -91,9 +91,7 @@ describe('export', () => {
   ])(
     'with %d bytes of images exceeds the import limits: %s',
     async (sizeBytes, exceedsImportLimits) => {
-      jest
-        .spyOn(app.services.documentFiles, 'listFiles')
-        .mockReturnValue([{ name: 'a.jpg', sizeBytes }]);
+      jest.spyOn(app.services.documentFiles, 'getFileSize').mockReturnValue(sizeBytes);
 
       expect(await app.exportActions.summarizeExport(null, app.createSlicer())).toEqual({
         nodeCount: 3,
@@ -178,6 +176,14 @@ describe('import', () => {
     );
 
     expect(findNode(app, 'id-0').imagePath).toMatch(/^images\/[\da-f-]{36}\.jpg$/);
+    expect(listFileNames(app, 'cache')).toEqual([]);
+  });
+
+  test('a file that is rejected after its images were read leaves no temporary file', async () => {
+    const nodes = [{ id: 'a', imagePath: 'a.jpg' }, { id: 'a' }];
+
+    await chooseImportFile(app, createExportJson(nodes, { images: { 'a.jpg': 'AQID' } }));
+
     expect(listFileNames(app, 'cache')).toEqual([]);
   });
 

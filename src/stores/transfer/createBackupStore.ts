@@ -57,10 +57,7 @@ export function createBackupStore(
   async function lacksSpaceForBackup(): Promise<boolean> {
     const slicer = createSlicer();
     const records = await readSnapshot(tree.getState().notebook, null, slicer);
-    return isStorageFull(
-      documentFiles,
-      await estimateExportBytes(records, imageFiles.getSizesByPath(), slicer),
-    );
+    return isStorageFull(documentFiles, await estimateExportBytes(records, documentFiles, slicer));
   }
 
   return createStore((set, get) => {

@@ -29,13 +29,13 @@ export interface ExportActions {
 
 export function createExportActions(core: CoreStores, shareActions: ShareActions): ExportActions {
   const { services, storage, tree, notices, operations } = core;
-  const { cacheFiles, externalStorage } = services;
+  const { cacheFiles, documentFiles, externalStorage } = services;
   const { imageFiles } = storage;
 
   return {
     summarizeExport: async (nodeId, slicer) => {
       const records = await readSnapshot(tree.getState().notebook, nodeId, slicer);
-      const sizeBytes = await estimateExportBytes(records, imageFiles.getSizesByPath(), slicer);
+      const sizeBytes = await estimateExportBytes(records, documentFiles, slicer);
       const nodeCount = records.nodes.length;
       return {
         nodeCount,

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { ImportRejectedError, type ImportedNotebook } from '../../formats/importTypes';
 import { getBackupPath } from '../../storage/backupFiles';
 import { readRecordsFile } from '../../storage/readRecordsFile';
-import { consumeTemporaryFile, removeTemporaryFiles } from '../../storage/temporaryFiles';
+import { consumeTemporaryFile, removeStagedImages } from '../../storage/temporaryFiles';
 import { BACKUP_STRINGS } from '../../strings/backupStrings';
 import { IMPORT_REJECTIONS } from '../../strings/formatStrings';
 import { IMPORT_STRINGS } from '../../strings/transferStrings';
@@ -40,7 +40,7 @@ export function createImportStore(
   backups: StoreApi<BackupState>,
   startup: StoreApi<StartupState>,
 ): StoreApi<ImportState> {
-  const { services, links, notices, operations, systemUi } = core;
+  const { services, links, notices, operations, systemUi, createSlicer } = core;
   const { cacheFiles, documentFiles, documentPicker } = services;
   const { runOperation } = operations.getState();
   const applyImport = createImportApplier(core, backups, startup);
@@ -84,13 +84,14 @@ export function createImportStore(
         return null;
       });
       if (document === null) return;
-      set({ file: null });
+      get().discardFile();
       const labels = { title: IMPORT_STRINGS.reading, failureMessage: IMPORT_STRINGS.readFailed };
       const file = await runOperation(labels, (controls) =>
         consumeTemporaryFile(cacheFiles, document.uri, (path) =>
           validateDocument(path, document.name, controls),
         ),
       );
+      if (file?.status !== 'validated') get().discardFile();
       set({ file });
     },
 
@@ -112,7 +113,7 @@ export function createImportStore(
 
     discardFile: () => {
       set({ file: null });
-      removeTemporaryFiles(cacheFiles, 'stagedImages');
+      void removeStagedImages(cacheFiles, createSlicer());
     },
 
     restoreBackup: async (fileName) => {
