@@ -270,6 +270,7 @@ export const SCREEN_STATES = {
   'edge-browser-largest-font': ['edge-cases', ...LARGEST_FONT],
   'edge-long-title': ['edge-cases', tapButtons(/^Everything/)],
   'edge-long-title-editing': ['edge-cases', ...LARGEST_FONT, tapButtons(/^Everything/, 'Edit')],
+  'edge-long-note-editing': ['edge-cases', tapButtons('Longest note', 'Edit', 'Earlier text')],
   'edge-keywords': ['edge-cases', tapButtons(/^Everything/, 'Keywords')],
   'edge-arabic-list': ['edge-cases', ...LARGEST_FONT, tapButtons('قائمة التسوق')],
   'edge-custom-colours': ['edge-cases', tapButtons('Custom colours')],

@@ -9,10 +9,12 @@ import { useEditorSession } from './useEditorSession';
 interface DraftInputProps extends AppTextInputProps {
   field: EditorField;
   value: string;
+  /** Whether the next render replaces this input. Its edits are ignored until then. */
+  isObsolete?: () => boolean;
 }
 
 /** An input whose text, focus and selection are kept in step with the editor session. */
-export function DraftInput({ field, ...inputProps }: DraftInputProps): ReactElement {
+export function DraftInput({ field, isObsolete, ...inputProps }: DraftInputProps): ReactElement {
   const { cursor, setFieldText } = useEditorSession();
   const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef<TextRange>({ startIndex: 0, endIndex: 0 });
@@ -26,6 +28,7 @@ export function DraftInput({ field, ...inputProps }: DraftInputProps): ReactElem
   }, [isActive]);
 
   function handleChangeText(text: string): void {
+    if (isObsolete?.()) return;
     const { activeField, selection, reportSelection, moveCursor } = cursor.getState();
     // A request for the position that the cursor already had produces no selection event to end it.
     if (activeField === field) reportSelection(field, selection);

@@ -7,6 +7,7 @@ import {
   undoStep,
   type EditHistory,
 } from '../../domain/editHistory';
+import { findTextWindow, replaceWindowText, type TextWindow } from '../../domain/textWindow';
 import { assertTextLimits, TextLimitError } from '../../domain/treeNode';
 import { NODE_STRINGS } from '../../strings/nodeStrings';
 import type { CoreStores } from '../createCoreStores';
@@ -20,6 +21,8 @@ const UNDO_STEP_DURATION_MS = 2000;
 export interface DraftContent {
   readonly title: string;
   readonly body: string;
+  /** Each undo step has its own, so an undo shows the text that it restores. */
+  readonly bodyWindow: TextWindow;
   /** The body as items, in list mode. */
   readonly items: Checklist | null;
 }
@@ -32,10 +35,11 @@ export interface DraftState {
   readonly isList: boolean;
   /** The setters return false, after showing a message, when the text would exceed its limit. */
   setTitle: (title: string, editKind: EditKind) => boolean;
-  setBody: (body: string, editKind: EditKind) => boolean;
+  setWindowText: (text: string, editKind: EditKind) => boolean;
   setItems: (items: Checklist, editKind: EditKind) => boolean;
   /** Replaces the items with equivalent ones, which is neither an edit nor an undo step. */
   refreshItems: (items: Checklist) => void;
+  setBodyWindow: (bodyWindow: TextWindow) => void;
   setListMode: (isList: boolean) => void;
   undoEdit: () => void;
   redoEdit: () => void;
@@ -57,6 +61,11 @@ export function createDraftStore(
       const { current } = history;
       const items = isListMode ? (current.items ?? parseChecklist(current.body)) : null;
       set({ history: { ...history, current: { ...current, items } }, isList: isListMode });
+    }
+
+    function refreshContent(changes: Partial<DraftContent>): void {
+      const { history } = get();
+      setHistory({ ...history, current: { ...history.current, ...changes } });
     }
 
     function applyHistory(history: EditHistory<DraftContent>): void {
@@ -90,14 +99,29 @@ export function createDraftStore(
     }
 
     return {
-      history: createHistory({ title, body, items: isList ? parseChecklist(body) : null }),
+      history: createHistory({
+        title,
+        body,
+        bodyWindow: findTextWindow(body, 0),
+        items: isList ? parseChecklist(body) : null,
+      }),
       isList,
       setTitle: (newTitle, editKind) =>
         editContent({ title: newTitle.replace(/\s*\n\s*/g, ' ') }, editKind),
-      setBody: (newBody, editKind) => editContent({ body: newBody, items: null }, editKind),
-      setItems: (items, editKind) => editContent({ body: formatChecklist(items), items }, editKind),
-      refreshItems: (items) =>
-        setHistory({ ...get().history, current: { ...get().history.current, items } }),
+      setWindowText: (text, editKind) => {
+        const { current } = get().history;
+        const newBody = replaceWindowText(current.body, current.bodyWindow, text);
+        return editContent({ body: newBody, items: null }, editKind);
+      },
+      setItems: (items, editKind) => {
+        const newBody = formatChecklist(items);
+        return editContent(
+          { body: newBody, bodyWindow: findTextWindow(newBody, 0), items },
+          editKind,
+        );
+      },
+      refreshItems: (items) => refreshContent({ items }),
+      setBodyWindow: (bodyWindow) => refreshContent({ bodyWindow }),
       setListMode: (isListMode) => {
         get().saveDraft();
         editedNode.saveFields({ isList: isListMode });

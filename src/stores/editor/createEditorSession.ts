@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 import { insertDictation } from '../../domain/insertDictation';
 import type { CoreStores } from '../createCoreStores';
+import { createBodyActions, selectWindowText, type BodyActions } from './createBodyActions';
 import { createChecklistActions, type ChecklistActions } from './createChecklistActions';
 import { createCursorStore, type CursorState, type EditorField } from './createCursorStore';
 import { createDraftStore, type DraftState, type EditKind } from './createDraftStore';
@@ -13,6 +14,7 @@ export interface EditorSession {
   readonly draft: StoreApi<DraftState>;
   readonly cursor: StoreApi<CursorState>;
   readonly voice: StoreApi<VoiceState>;
+  readonly bodyActions: BodyActions;
   readonly checklistActions: ChecklistActions;
   setFieldText: (field: EditorField, text: string, editKind: EditKind) => boolean;
   /** Puts the cursor at the end of the body, or into a new item in list mode. */
@@ -35,26 +37,27 @@ export function createEditorSession(
   const editedNode = createEditedNode(core, nodeId, newNote);
   const draft = createDraftStore(core, editedNode);
   const cursor = createCursorStore();
+  const bodyActions = createBodyActions(draft, cursor);
   const checklistActions = createChecklistActions(core, draft, cursor);
   const voice = createVoiceStore(core, insertTranscript);
 
   /** Undefined when the field is not shown, as after an undo that removed its item. */
   function getFieldText(field: EditorField | null): string | undefined {
-    const { title, body, items } = draft.getState().history.current;
+    const { title, items } = draft.getState().history.current;
     if (field === 'title') return title;
-    if (field === 'body') return items === null ? body : undefined;
+    if (field === 'body') return items === null ? selectWindowText(draft.getState()) : undefined;
     return items?.find((item) => item.key === field)?.text;
   }
 
   function setFieldText(field: EditorField, text: string, editKind: EditKind): boolean {
     if (field === 'title') return draft.getState().setTitle(text, editKind);
-    if (field === 'body') return draft.getState().setBody(text, editKind);
+    if (field === 'body') return draft.getState().setWindowText(text, editKind);
     return checklistActions.changeItemText(field, text, editKind);
   }
 
   function startEditing(): void {
     if (draft.getState().isList) checklistActions.addItem();
-    else cursor.getState().moveCursor('body', draft.getState().history.current.body.length);
+    else bodyActions.moveCursorToIndex(draft.getState().history.current.body.length);
   }
 
   function finishEditing(): void {
@@ -129,6 +132,7 @@ export function createEditorSession(
     draft,
     cursor,
     voice,
+    bodyActions,
     checklistActions,
     setFieldText,
     startEditing,

@@ -40,7 +40,7 @@ export function TextReadView(findProps: FindProps): ReactElement {
             key={line.startIndex}
             text={body.slice(line.startIndex, line.endIndex) || ' '}
             matchRanges={clipRanges(matchRanges, line)}
-            onPress={() => session.cursor.getState().moveCursor('body', line.endIndex)}
+            onPress={() => session.bodyActions.moveCursorToIndex(line.endIndex)}
           />
         ))}
       </View>
