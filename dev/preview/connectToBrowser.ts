@@ -81,7 +81,7 @@ export function connectToBrowser(device: FakeDevice): UiServices {
       },
     },
     taskScheduler: {
-      waitForIdle: () => scheduler.postTask(() => undefined, { priority: 'background' }),
+      waitForIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
     },
   };
 }

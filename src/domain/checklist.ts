@@ -26,6 +26,21 @@ export function formatChecklist(items: Checklist): string {
   return items.map((item) => item.line).join('\n');
 }
 
+function mapItemsByKey(items: Checklist): Map<number, ChecklistItem> {
+  const itemsByKey = new Map<number, ChecklistItem>();
+  for (const item of items) itemsByKey.set(item.key, item);
+  return itemsByKey;
+}
+
+// Every mounted row looks up its item after each edit.
+const itemMapsByChecklist = new WeakMap<Checklist, ReadonlyMap<number, ChecklistItem>>();
+
+export function findItem(items: Checklist, key: number): ChecklistItem | undefined {
+  const itemsByKey = itemMapsByChecklist.get(items) ?? mapItemsByKey(items);
+  itemMapsByChecklist.set(items, itemsByKey);
+  return itemsByKey.get(key);
+}
+
 function editItem(item: ChecklistItem, edit: Partial<ListLine>): ChecklistItem {
   const editedItem = { ...item, ...edit };
   return { ...editedItem, line: formatListLine(editedItem) };
@@ -122,8 +137,7 @@ export function createChecklistSorter(): (items: Checklist, listSort: ListSort) 
       return removeCheckedItems(items).concat(items.filter((item) => item.isChecked));
     }
 
-    const unsortedItemsByKey = new Map<number, ChecklistItem>();
-    for (const item of items) unsortedItemsByKey.set(item.key, item);
+    const unsortedItemsByKey = mapItemsByKey(items);
     const sortedItems: ChecklistItem[] = [];
     for (const { key, sortText } of alphabeticalItems) {
       const item = unsortedItemsByKey.get(key);

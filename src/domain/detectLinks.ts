@@ -11,6 +11,8 @@ export interface DetectedLink extends TextRange {
 const MAX_URL_LENGTH = 10_000;
 // linkify-it requires a separator before a URL, which Chinese and Japanese text does not have.
 const CJK_CHARACTER_BEFORE_URL = /[\u3040-\u30FF\u3400-\u9FFF](?=https?:\/\/|www\.)/gi;
+// linkify-it compiles its large patterns at its first call, which most notes never need.
+const ADDRESS_MARKER = /@|\/\/|www\./i;
 
 const linkifier = new LinkifyIt({ maxLength: MAX_URL_LENGTH }).add('www.', {
   validate: (text, index, self) => {
@@ -51,7 +53,10 @@ function getLinkTarget(
 export function detectLinks(text: string): DetectedLink[] {
   const links: DetectedLink[] = [];
   const addressRanges: TextRange[] = [];
-  for (const match of linkifier.match(text.replace(CJK_CHARACTER_BEFORE_URL, ' ')) ?? []) {
+  const matches = ADDRESS_MARKER.test(text)
+    ? linkifier.match(text.replace(CJK_CHARACTER_BEFORE_URL, ' '))
+    : null;
+  for (const match of matches ?? []) {
     const range = { startIndex: match.index, endIndex: match.lastIndex };
     const target = getLinkTarget(match.schema, match.raw);
     addressRanges.push(range);

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { LoadingIndicator } from '../components/feedback/LoadingIndicator';
 import { BrandHeading } from '../components/layout/BrandHeading';
 import { useAppStores } from '../hooks/useAppStores';
 import { useColorTokens } from '../hooks/useColorTokens';
@@ -8,7 +9,6 @@ import { CredentialRecoveryScreen } from '../screens/lock/CredentialRecoveryScre
 import { LockScreen } from '../screens/lock/LockScreen';
 import { COMMON_STRINGS } from '../strings/commonStrings';
 import { LOCK_STRINGS } from '../strings/lockStrings';
-import { LoadingScreen } from './LoadingScreen';
 
 interface LockGateProps {
   canConfirmOwner: boolean;
@@ -29,7 +29,7 @@ export function LockGate({ canConfirmOwner, children }: LockGateProps): ReactEle
     });
   }, [services, notices, isLoading, hasPassword]);
 
-  if (isLoading) return <LoadingScreen />;
+  if (isLoading) return <LoadingIndicator />;
   if (status === 'locked') return <LockScreen />;
   if (status !== 'unlocked') return <CredentialRecoveryScreen canConfirmOwner={canConfirmOwner} />;
   return (

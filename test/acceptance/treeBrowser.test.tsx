@@ -84,6 +84,15 @@ describe('ordering', () => {
     expect(getCardTitles()).toEqual(expectedTitles);
   });
 
+  test('a folder that is sorted in slices shows its first title', async () => {
+    const notes = Array.from({ length: 300 }, (_, index) => ({ title: `Note ${300 - index}` }));
+    await renderApp({ notes });
+
+    await selectMenuItem('More options', 'Sort by', 'Title');
+
+    expect(getCardTitles()[0]).toBe('Note 1');
+  });
+
   test('sorting the root changes no node', async () => {
     const { device } = await renderApp({ notes: FRUIT });
     const nodesBefore = await readStoredNodes(device);

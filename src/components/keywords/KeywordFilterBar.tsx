@@ -32,7 +32,8 @@ export function KeywordFilterBar({
     <FlatList
       {...CHIP_BAR_PROPS}
       data={orderedKeywords}
-      windowSize={5}
+      initialNumToRender={5}
+      windowSize={3}
       ListHeaderComponent={
         <Chip
           text={SEARCH_STRINGS.allKeywords}

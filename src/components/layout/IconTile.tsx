@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTranslucentFill } from '../../theme/colorTokens';
 import { CORNER_RADII, ICON_SIZES } from '../../theme/layoutTokens';
@@ -11,13 +11,13 @@ interface IconTileProps {
   color: string;
 }
 
-export function IconTile({ icon: Icon, color }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({ icon: Icon, color }: IconTileProps): ReactElement {
   return (
     <View style={[styles.tile, { backgroundColor: getTranslucentFill(color) }]}>
       <Icon size={ICON_SIZES.toolbar} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { ...TILE_SHAPE, alignItems: 'center', justifyContent: 'center' },

@@ -24,11 +24,11 @@ export function IconGrid({
   onSelect,
 }: IconGridProps): ReactElement {
   const columnCount = useWindowDimensions().width >= CONTENT_COLUMN.maxWidth ? 12 : 6;
-  // Redrawing the icons must not delay typing or a drag in the colour picker.
-  const deferredQuery = useDeferredValue(query);
+  // Drawing the icons must not delay the transition, typing or a drag in the colour picker.
+  const deferredQuery = useDeferredValue<string | null>(query, null);
   const deferredColor = useDeferredValue(color);
   const rows = useMemo(
-    () => listIconRows(deferredQuery, columnCount),
+    () => (deferredQuery === null ? [] : listIconRows(deferredQuery, columnCount)),
     [deferredQuery, columnCount],
   );
   return (
@@ -48,7 +48,11 @@ export function IconGrid({
       maxToRenderPerBatch={3}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
-      ListEmptyComponent={<EmptyPlaceholder icon={SearchX} title={SEARCH_STRINGS.noResults} />}
+      ListEmptyComponent={
+        deferredQuery === null ? null : (
+          <EmptyPlaceholder icon={SearchX} title={SEARCH_STRINGS.noResults} />
+        )
+      }
       contentContainerStyle={usePagePadding()}
     />
   );

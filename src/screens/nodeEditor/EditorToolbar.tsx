@@ -6,7 +6,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import Palette from 'lucide-react-native/icons/palette';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Tag from 'lucide-react-native/icons/tag';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/controls/IconButton';
@@ -24,7 +24,7 @@ import { ColorSheet } from './ColorSheet';
 import { PropertiesSheet } from './PropertiesSheet';
 import { useEditorSession } from './useEditorSession';
 
-export function EditorToolbar(): ReactElement {
+export const EditorToolbar = memo(function EditorToolbar(): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const colors = useColorTokens();
   const { openOverlay } = useOverlays();
@@ -80,7 +80,7 @@ export function EditorToolbar(): ReactElement {
       {renderButton(Mic, VOICE_STRINGS.start, session.toggleVoiceInput, isListening)}
     </BottomBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { borderRadius: CORNER_RADII.pill },

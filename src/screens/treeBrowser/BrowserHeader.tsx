@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { MenuButton } from '../../components/controls/MenuButton';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -26,7 +26,10 @@ interface BrowserHeaderProps {
   hasChildren: boolean;
 }
 
-export function BrowserHeader({ folderId, hasChildren }: BrowserHeaderProps): ReactElement {
+export const BrowserHeader = memo(function BrowserHeader({
+  folderId,
+  hasChildren,
+}: BrowserHeaderProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const { tree, lock, selection } = useAppStores();
   const { openOverlay } = useOverlays();
@@ -124,4 +127,4 @@ export function BrowserHeader({ folderId, hasChildren }: BrowserHeaderProps): Re
       }
     />
   );
-}
+});

@@ -1,14 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { LoadingIndicator } from '../../components/feedback/LoadingIndicator';
+import { DeferredMount } from '../../components/layout/DeferredMount';
 import { PageScrollView } from '../../components/layout/PageScrollView';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { getDisplayedChildIds } from '../../domain/childOrder';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useSetting } from '../../hooks/useSetting';
-import { useTreeStore } from '../../hooks/useTreeStore';
 import type { AppScreenProps } from '../AppRouteParams';
 import { BrowserHeader } from './BrowserHeader';
 import { ChildList } from './ChildList';
@@ -16,6 +14,7 @@ import { EmptyFolderPlaceholder } from './EmptyFolderPlaceholder';
 import { SearchLauncher } from './SearchLauncher';
 import { SelectionHeader } from './SelectionHeader';
 import { SelectionToolbar } from './SelectionToolbar';
+import { useDisplayedChildIds } from './useDisplayedChildIds';
 import { useParentRoute } from './useParentRoute';
 
 export function TreeBrowserScreen({ route }: AppScreenProps<'TreeBrowser'>): ReactElement {
@@ -23,31 +22,34 @@ export function TreeBrowserScreen({ route }: AppScreenProps<'TreeBrowser'>): Rea
   const { selection } = useAppStores();
   const { endSelection } = selection.getState();
   const isFocused = useIsFocused();
-  const [rootChildSort] = useSetting('rootChildSort');
-  const childIds = useTreeStore(
-    useShallow(({ notebook }) => getDisplayedChildIds(notebook.tree, folderId, rootChildSort)),
-  );
+  const childIds = useDisplayedChildIds(folderId);
   const isSelecting = useStore(selection, (state) => state.selection?.folderId === folderId);
-  const isNotebookEmpty = folderId === null && childIds.length === 0;
+  const isEmpty = childIds?.length === 0;
 
   useParentRoute(folderId);
   useAndroidBack(endSelection, isSelecting && isFocused);
   useEffect(() => (isSelecting ? endSelection : undefined), [isSelecting, endSelection]);
 
   return (
-    <ScreenFrame footer={isSelecting && <SelectionToolbar childIds={childIds} />}>
-      {isSelecting ? (
+    <ScreenFrame footer={isSelecting && childIds && <SelectionToolbar childIds={childIds} />}>
+      {isSelecting && childIds ? (
         <SelectionHeader folderId={folderId} childIds={childIds} />
       ) : (
-        <BrowserHeader folderId={folderId} hasChildren={childIds.length > 0} />
+        <BrowserHeader folderId={folderId} hasChildren={!isEmpty} />
       )}
-      {!isSelecting && !isNotebookEmpty && <SearchLauncher folderId={folderId} />}
-      {isNotebookEmpty ? (
+      {folderId === null && isEmpty ? (
         <PageScrollView>
           <EmptyFolderPlaceholder folderId={null} />
         </PageScrollView>
       ) : (
-        <ChildList folderId={folderId} childIds={childIds} isSelecting={isSelecting} />
+        <DeferredMount isImmediate={folderId === null}>
+          {!isSelecting && <SearchLauncher folderId={folderId} />}
+          {childIds === null ? (
+            <LoadingIndicator />
+          ) : (
+            <ChildList folderId={folderId} childIds={childIds} isSelecting={isSelecting} />
+          )}
+        </DeferredMount>
       )}
     </ScreenFrame>
   );

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 import {
   appendItem,
   createChecklistSorter,
+  findItem,
   moveItem,
   removeCheckedItems,
   setItemText,
@@ -63,7 +64,7 @@ export function createChecklistActions(
   }
 
   function changeItemText(key: number, text: string, editKind: EditKind): boolean {
-    const previousText = getItems().find((item) => item.key === key)?.text ?? '';
+    const previousText = findItem(getItems(), key)?.text ?? '';
     const lengthAfterCursor = Math.max(
       0,
       previousText.length - cursor.getState().selection.endIndex,

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { LoadingScreen } from '../../providers/LoadingScreen';
+import { LoadingIndicator } from '../../components/feedback/LoadingIndicator';
 import type { StoredWidgetConfig, WidgetConfigStore } from '../../stores/createWidgetConfigStore';
 import { WidgetConfigForm, type WidgetConfigFormProps } from './WidgetConfigForm';
 
@@ -16,6 +16,6 @@ export function WidgetConfigScreen({
 
   useEffect(() => void readConfig(widgetId).then(setStoredConfig), [readConfig, widgetId]);
 
-  if (storedConfig === null) return <LoadingScreen />;
+  if (storedConfig === null) return <LoadingIndicator />;
   return <WidgetConfigForm storedConfig={storedConfig} {...formProps} />;
 }

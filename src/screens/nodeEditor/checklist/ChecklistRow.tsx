@@ -3,10 +3,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import BouncyCheckbox from 'react-native-bouncy-checkbox';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useIsActive } from 'react-native-reorderable-list';
+import { useStore } from 'zustand';
 import { SELECTION_MARK_SIZE, SelectionMark } from '../../../components/controls/SelectionMark';
 import { useDragHandle } from '../../../components/layout/DraggableList';
 import type { MatchRange } from '../../../components/text/MarkedText';
-import type { ChecklistItem } from '../../../domain/checklist';
+import { findItem } from '../../../domain/checklist';
 import type { ListSort } from '../../../domain/treeNode';
 import { useColorTokens } from '../../../hooks/useColorTokens';
 import { EDITOR_STRINGS } from '../../../strings/editorStrings';
@@ -17,7 +18,7 @@ import { CHECKLIST_STYLES } from './checklistStyles';
 import { ItemInput } from './ItemInput';
 
 interface ChecklistRowProps {
-  item: ChecklistItem;
+  itemKey: number;
   listSort: ListSort;
   isActive: boolean;
   isDraggable: boolean;
@@ -25,15 +26,15 @@ interface ChecklistRowProps {
 }
 
 export const ChecklistRow = memo(function ChecklistRow({
-  item,
+  itemKey: key,
   listSort,
   isActive,
   isDraggable,
   matchRanges,
-}: ChecklistRowProps): ReactElement {
-  const { key, text, isChecked } = item;
+}: ChecklistRowProps): ReactElement | null {
   const colors = useColorTokens();
-  const { cursor, checklistActions } = useEditorSession();
+  const { draft, cursor, checklistActions } = useEditorSession();
+  const item = useStore(draft, ({ history }) => findItem(history.current.items ?? [], key));
   const isLifted = useIsActive();
   const isMotionReduced = useReducedMotion();
   const { onLongPress, delayLongPress, ...moveActionProps } = useDragHandle(isDraggable, (offset) =>
@@ -41,6 +42,9 @@ export const ChecklistRow = memo(function ChecklistRow({
   );
   // The input stays mounted until the next one has the focus, or the keyboard would close and reopen.
   const wasActive = useDeferredValue(isActive);
+
+  if (item === undefined) return null;
+  const { text, isChecked } = item;
   const startEditing = (): void => cursor.getState().moveCursor(key, text.length);
 
   return (

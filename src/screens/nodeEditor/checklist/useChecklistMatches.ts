@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import type { MatchRange } from '../../../components/text/MarkedText';
-import type { Checklist } from '../../../domain/checklist';
 import { clipRanges } from '../../../domain/textRange';
+import type { ListSort } from '../../../domain/treeNode';
 import { useFindInNote, type FindProps, type FindState } from '../find/useFindInNote';
+import { useEditorSession } from '../useEditorSession';
 
 interface ChecklistMatches {
   readonly findState: FindState;
@@ -16,12 +18,15 @@ const NO_MATCHES: Omit<ChecklistMatches, 'findState'> = {
 };
 
 /** Searches the items' text in displayed order, without their stored prefixes. */
-export function useChecklistMatches(items: Checklist, findProps: FindProps): ChecklistMatches {
+export function useChecklistMatches(listSort: ListSort, findProps: FindProps): ChecklistMatches {
+  const { draft, checklistActions } = useEditorSession();
   const isOpen = findProps.findQuery !== null;
-  const text = useMemo(
-    () => (isOpen ? items.map((item) => item.text).join('\n') : ''),
-    [isOpen, items],
+  const searchedItems = useStore(draft, ({ history }) => (isOpen ? history.current.items : null));
+  const items = useMemo(
+    () => (searchedItems === null ? [] : checklistActions.sortItems(searchedItems, listSort)),
+    [checklistActions, searchedItems, listSort],
   );
+  const text = useMemo(() => items.map((item) => item.text).join('\n'), [items]);
   const findState = useFindInNote(text, findProps);
   const { matchRanges } = findState;
 

@@ -6,7 +6,7 @@ import type { DraftState } from '../../../stores/editor/createDraftStore';
 import { EDITOR_STRINGS } from '../../../strings/editorStrings';
 import { EDITOR_MARGIN, SPACING_SCALE } from '../../../theme/layoutTokens';
 import { DraftInput } from '../DraftInput';
-import { useEditedNode, useEditorSession } from '../useEditorSession';
+import { useEditedNodeValue, useEditorSession } from '../useEditorSession';
 
 function selectWindowKey({ history }: DraftState): string {
   const { lengthBefore, lengthAfter } = history.current.bodyWindow;
@@ -19,7 +19,7 @@ function selectWindowKey({ history }: DraftState): string {
  */
 export function BodyInput(): ReactElement {
   const session = useEditorSession();
-  const { kind } = useEditedNode(session);
+  const kind = useEditedNodeValue(session, (node) => node.kind);
   const windowKey = useStore(session.draft, selectWindowKey);
   const windowText = useStore(session.draft, selectWindowText);
   return (

@@ -10,11 +10,11 @@ import { FindBar } from '../find/FindBar';
 import { useFindInNote, type FindProps } from '../find/useFindInNote';
 import { LinkedText } from '../LinkedText';
 import { NodeHeading } from '../NodeHeading';
-import { useDraftContent, useEditedNode, useEditorSession } from '../useEditorSession';
+import { useDraftContent, useEditedNodeValue, useEditorSession } from '../useEditorSession';
 
 export function TextReadView(findProps: FindProps): ReactElement {
   const session = useEditorSession();
-  const { kind } = useEditedNode(session);
+  const kind = useEditedNodeValue(session, (node) => node.kind);
   const body = useDraftContent('body');
   const blocks = useMemo(() => splitTextBlocks(body), [body]);
   const findState = useFindInNote(body, findProps);

@@ -1,15 +1,15 @@
 import { useRoute } from '@react-navigation/native';
-import { NewFolderModal } from '../../components/nodes/NewFolderModal';
-import { FolderNotEmptyError } from '../../domain/editNode';
-import { useAppStores } from '../../hooks/useAppStores';
-import { useOverlays } from '../../hooks/useOverlays';
-import { useTreeNode } from '../../hooks/useTreeStore';
-import type { MenuAction } from '../../services/PopupMenu';
-import { EDITOR_STRINGS } from '../../strings/editorStrings';
-import { NODE_STRINGS } from '../../strings/nodeStrings';
-import type { AppScreenProps } from '../AppRouteParams';
-import { createNewNoteParams } from '../routeBuilders';
-import { useFolderNavigation } from '../useFolderNavigation';
+import { NewFolderModal } from '../../../components/nodes/NewFolderModal';
+import { FolderNotEmptyError } from '../../../domain/editNode';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { useTreeNode } from '../../../hooks/useTreeStore';
+import type { MenuAction } from '../../../services/PopupMenu';
+import { EDITOR_STRINGS } from '../../../strings/editorStrings';
+import { NODE_STRINGS } from '../../../strings/nodeStrings';
+import type { AppScreenProps } from '../../AppRouteParams';
+import { createNewNoteParams } from '../../routeBuilders';
+import { useFolderNavigation } from '../../useFolderNavigation';
 
 interface HierarchyCommands {
   readonly convert: MenuAction;

@@ -1,0 +1,3 @@
+export function areArraysEqual<Item>(left: readonly Item[], right: readonly Item[]): boolean {
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}
