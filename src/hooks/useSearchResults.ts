@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { parseSearchTerms } from '../domain/search/foldText';
+import type { SearchEntry } from '../domain/search/searchEntry';
 import type { SearchFilters } from '../domain/search/searchFilters';
-import type { SearchEntry } from '../domain/search/searchIndex';
 import { useAppStores } from './useAppStores';
 import { useSlicedResult, type SlicedComputation } from './useSlicedResult';
 

@@ -1,9 +1,6 @@
 import type { Notebook } from '../domain/notebook';
-import {
-  createSearchIndex,
-  type SearchEntry,
-  type SearchIndex,
-} from '../domain/search/searchIndex';
+import type { SearchEntry } from '../domain/search/searchEntry';
+import { createSearchIndex, type SearchIndex } from '../domain/search/searchIndex';
 import { searchNodes, type SearchRequest } from '../domain/search/searchNodes';
 import type { TimeSlicer } from '../domain/timeSlicer';
 import type { CoreStores } from './createCoreStores';

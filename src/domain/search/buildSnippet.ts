@@ -2,7 +2,7 @@ import { parseListLine } from '../listLine';
 import { getExcerpt } from '../nodePreview';
 import { alignToCodePoint, type TextRange } from '../textRange';
 import { createRangeUnfolder, findMatchRanges } from './findMatchRanges';
-import { getFoldedBody, type SearchEntry } from './searchIndex';
+import { getFoldedBody, type SearchEntry } from './searchEntry';
 
 const LENGTH_BEFORE_MATCH = 28;
 const LENGTH_AFTER_MATCH = 110;

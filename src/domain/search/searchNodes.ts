@@ -1,15 +1,17 @@
 import type { Notebook } from '../notebook';
 import type { TimeSlicer } from '../timeSlicer';
+import { listCandidates } from './entryBlock';
 import { includesAllTerms } from './foldText';
+import { getFoldedBody, type SearchEntry } from './searchEntry';
 import { createFilterPredicate, type SearchFilters } from './searchFilters';
-import { getFoldedBody, type SearchEntry, type SearchIndex } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
+import { hashTrigrams } from './trigramFilter';
 
 export const FIRST_PAGE_SIZE = 20;
 
 // The clock is read after this much text, not after each entry, where it would dominate the scan.
 const CHARACTERS_PER_DEADLINE_CHECK = 32_000;
-const ENTRY_COST_IN_CHARACTERS = 64;
-const SKIPPED_ENTRIES_PER_DEADLINE_CHECK = 1024;
+const STEP_COST_IN_CHARACTERS = 64;
 
 export interface SearchRequest {
   /** From parseSearchTerms. Each must occur in the title or the body. */
@@ -36,9 +38,9 @@ export async function searchNodes(
   searchIndex: SearchIndex,
   { terms, filters, slicer, onFirstPage }: SearchRequest,
 ): Promise<SearchEntry[]> {
-  const entries = await searchIndex.getEntries();
+  const blocks = await searchIndex.getBlocks();
   const passesFilters = await createFilterPredicate(notebook, filters, slicer);
-  const candidateMasks = searchIndex.getCandidateMasks(terms);
+  const trigramHashes = terms.flatMap(hashTrigrams);
   const results: SearchEntry[] = [];
   const bodyCandidates: SearchEntry[] = [];
   let scannedLength = 0;
@@ -52,31 +54,24 @@ export async function searchNodes(
     return true;
   }
 
-  function isSliceOverAfter(entry: SearchEntry): boolean {
-    scannedLength += ENTRY_COST_IN_CHARACTERS + entry.node.body.length;
+  function isSliceOverAfter(textLength: number): boolean {
+    scannedLength += STEP_COST_IN_CHARACTERS + textLength;
     if (scannedLength < CHARACTERS_PER_DEADLINE_CHECK) return false;
     scannedLength = 0;
     return slicer.isSliceOver();
   }
 
-  for (let index = 0; index < entries.length; index += 1) {
-    if (index % SKIPPED_ENTRIES_PER_DEADLINE_CHECK === 0 && slicer.isSliceOver()) {
-      await slicer.yieldToUi();
+  for (const block of blocks) {
+    for (const entry of listCandidates(block, trigramHashes)) {
+      if (!isTitleMatch(entry, terms)) bodyCandidates.push(entry);
+      else if (addResult(entry)) await slicer.yieldToUi();
+      if (isSliceOverAfter(entry.node.body.length)) await slicer.yieldToUi();
     }
-    const entry = entries[index] as SearchEntry;
-    // A filter that was built after this search started has no mask.
-    const mask = entry.filterIndex === null ? undefined : candidateMasks[entry.filterIndex];
-    if (mask !== undefined && (mask & entry.filterBit) === 0) {
-      continue;
-    }
-    const matchesTitle = isTitleMatch(entry, terms);
-    if (!matchesTitle) bodyCandidates.push(entry);
-    if ((matchesTitle && addResult(entry)) || isSliceOverAfter(entry)) await slicer.yieldToUi();
+    if (isSliceOverAfter(0)) await slicer.yieldToUi();
   }
   for (const entry of bodyCandidates) {
-    if ((isTextMatch(entry, terms) && addResult(entry)) || isSliceOverAfter(entry)) {
-      await slicer.yieldToUi();
-    }
+    if (isTextMatch(entry, terms) && addResult(entry)) await slicer.yieldToUi();
+    if (isSliceOverAfter(entry.node.body.length)) await slicer.yieldToUi();
   }
   return results;
 }

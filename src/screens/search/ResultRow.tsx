@@ -4,7 +4,7 @@ import { NodeCard } from '../../components/nodes/NodeCard';
 import { getDisplayTitle } from '../../domain/nodePreview';
 import { buildSnippet } from '../../domain/search/buildSnippet';
 import { findMatchRanges } from '../../domain/search/findMatchRanges';
-import type { SearchEntry } from '../../domain/search/searchIndex';
+import type { SearchEntry } from '../../domain/search/searchEntry';
 import { isTitleMatch } from '../../domain/search/searchNodes';
 import { useTreeStore } from '../../hooks/useTreeStore';
 import { formatFolderPath } from '../../strings/nodeStrings';
