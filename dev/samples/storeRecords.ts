@@ -5,10 +5,11 @@ import type { FakeDisk } from '../fakes/FakeDisk';
 
 /** Writes records to disk through the app's own stores, and returns those for further set-up. */
 export async function storeRecords(disk: FakeDisk, records: NotebookRecords): Promise<AppStores> {
-  const device = createFakeDevice(disk);
-  // In the background, writes start at once and sliced work waits for no timer.
-  device.setLifecycleState('background');
-  const stores = createAppStores(device.services);
+  const stores = createAppStores({
+    ...createFakeDevice(disk).services,
+    // Tests call this under a fake clock, so it must not wait for a timer.
+    taskScheduler: { waitForIdle: () => Promise.resolve() },
+  });
   await stores.startup.getState().loadApp();
   stores.tree.getState().applyChange({ saved: records });
   await stores.writeQueue.flushPendingWrites();

@@ -1,3 +1,4 @@
+import { appendToGroup } from './appendToGroup';
 import { compareByCodeUnit } from './compareText';
 import { groupByKey } from './groupByKey';
 import { mergeSorted } from './mergeSorted';
@@ -6,11 +7,12 @@ import type { FolderId, TreeNode } from './treeNode';
 /**
  * The maps are updated in place, because copying them costs time in proportion to the whole tree.
  * Their values are immutable, so a component can subscribe to one node or one child list.
+ * A large change replaces the maps, so read them from the tree at each use.
  */
 export interface NodeTree {
-  readonly nodesById: Map<string, TreeNode>;
+  nodesById: Map<string, TreeNode>;
   /** Sorted by position. */
-  readonly childIdsByParentId: Map<FolderId, readonly string[]>;
+  childIdsByParentId: Map<FolderId, readonly string[]>;
 }
 
 const NO_CHILD_IDS: readonly string[] = [];
@@ -22,8 +24,14 @@ export function compareByPosition(left: TreeNode, right: TreeNode): number {
 
 export function buildNodeTree(nodes: readonly TreeNode[]): NodeTree {
   const tree: NodeTree = { nodesById: new Map(), childIdsByParentId: new Map() };
-  nodes.forEach((node) => tree.nodesById.set(node.id, node));
-  attachToParents(tree, nodes);
+  const childrenByParentId = new Map<FolderId, TreeNode[]>();
+  // The launch waits for this, so one indexed loop fills both maps.
+  for (let index = 0; index < nodes.length; index += 1) {
+    const node = nodes[index] as TreeNode;
+    tree.nodesById.set(node.id, node);
+    appendToGroup(childrenByParentId, node.parentId, node);
+  }
+  attachToParents(tree, childrenByParentId);
   return tree;
 }
 
@@ -50,8 +58,8 @@ export function resolveFolderId(tree: NodeTree, folderId: FolderId): FolderId {
   return hasFolder(tree, folderId) ? folderId : null;
 }
 
-function attachToParents(tree: NodeTree, nodes: readonly TreeNode[]): void {
-  for (const [parentId, newChildren] of groupByKey(nodes, (node) => node.parentId)) {
+function attachToParents(tree: NodeTree, childrenByParentId: Map<FolderId, TreeNode[]>): void {
+  for (const [parentId, newChildren] of childrenByParentId) {
     const children = tree.childIdsByParentId.has(parentId)
       ? mergeSorted(getChildren(tree, parentId), newChildren, compareByPosition)
       : newChildren.sort(compareByPosition);
@@ -84,7 +92,10 @@ export function saveNodes(tree: NodeTree, nodes: readonly TreeNode[]): void {
     nodesToAttach.push(node);
   }
   detachFromParents(tree, nodesToDetach);
-  attachToParents(tree, nodesToAttach);
+  attachToParents(
+    tree,
+    groupByKey(nodesToAttach, (node) => node.parentId),
+  );
 }
 
 /** `nodes` must contain every descendant of each node in it. */

@@ -1,5 +1,5 @@
 import { groupDeletedEntries, type DeletedBranch, type DeletedEntry } from './deletedBranch';
-import type { Keyword } from './keyword';
+import type { Keyword, NodeKeyword } from './keyword';
 import { buildNodeTree, removeNodes, saveNodes, type NodeTree } from './nodeTree';
 import type { NotebookRecords } from './notebookRecords';
 
@@ -13,12 +13,12 @@ export interface NotebookChange {
   readonly saved?: Partial<StoredRecords>;
 }
 
-/** Everything that the user wrote, indexed. Only applyNotebookChange modifies it. */
+/** Everything that the user wrote, indexed. Only applyNotebookChange and prepareChange modify it. */
 export interface Notebook {
   /** Increases with every change. */
   revision: number;
   readonly tree: NodeTree;
-  readonly keywordIdsByNodeId: Map<string, readonly string[]>;
+  keywordIdsByNodeId: Map<string, readonly string[]>;
   // These two are small, and are replaced on change so that components can subscribe to them.
   keywordsById: ReadonlyMap<string, Keyword>;
   deletedBranchesById: ReadonlyMap<string, DeletedBranch>;
@@ -48,6 +48,27 @@ export function getNodeKeywords(notebook: Notebook, nodeId: string): Keyword[] {
   );
 }
 
+export function addKeywordLink(
+  keywordIdsByNodeId: Notebook['keywordIdsByNodeId'],
+  { nodeId, keywordId }: NodeKeyword,
+): void {
+  const keywordIds = keywordIdsByNodeId.get(nodeId);
+  if (keywordIds?.includes(keywordId)) return;
+  keywordIdsByNodeId.set(
+    nodeId,
+    keywordIds === undefined ? [keywordId] : [...keywordIds, keywordId],
+  );
+}
+
+export function removeKeywordLink(
+  keywordIdsByNodeId: Notebook['keywordIdsByNodeId'],
+  { nodeId, keywordId }: NodeKeyword,
+): void {
+  const keywordIds = keywordIdsByNodeId.get(nodeId)?.filter((id) => id !== keywordId) ?? [];
+  if (keywordIds.length === 0) keywordIdsByNodeId.delete(nodeId);
+  else keywordIdsByNodeId.set(nodeId, keywordIds);
+}
+
 function copyWithChanges<Item extends { readonly id: string }>(
   itemsById: ReadonlyMap<string, Item>,
   removedItems: readonly Item[],
@@ -67,17 +88,9 @@ export function applyNotebookChange(
   removeNodes(notebook.tree, removed.nodes ?? []);
   saveNodes(notebook.tree, saved.nodes ?? []);
 
-  for (const { nodeId, keywordId } of removed.nodeKeywords ?? []) {
-    const keywordIds = getKeywordIds(notebook, nodeId).filter((id) => id !== keywordId);
-    if (keywordIds.length === 0) notebook.keywordIdsByNodeId.delete(nodeId);
-    else notebook.keywordIdsByNodeId.set(nodeId, keywordIds);
-  }
-  for (const { nodeId, keywordId } of saved.nodeKeywords ?? []) {
-    const keywordIds = getKeywordIds(notebook, nodeId);
-    if (!keywordIds.includes(keywordId)) {
-      notebook.keywordIdsByNodeId.set(nodeId, [...keywordIds, keywordId]);
-    }
-  }
+  const { keywordIdsByNodeId } = notebook;
+  removed.nodeKeywords?.forEach((link) => removeKeywordLink(keywordIdsByNodeId, link));
+  saved.nodeKeywords?.forEach((link) => addKeywordLink(keywordIdsByNodeId, link));
 
   notebook.keywordsById = copyWithChanges(
     notebook.keywordsById,

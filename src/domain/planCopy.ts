@@ -13,7 +13,7 @@ export async function planCopy(
   targetId: FolderId,
   slicer: TimeSlicer,
 ): Promise<NotebookRecords> {
-  const branchRoots = planMove(notebook.tree, nodeIds, targetId);
+  const branchRoots = await planMove(notebook.tree, nodeIds, targetId, slicer);
   const records = await collectBranchRecords(notebook, nodeIds, slicer);
   const descendants = records.nodes.slice(nodeIds.length);
   return reassignNodeIds(

@@ -1,5 +1,6 @@
 import { getNode, hasFolder, type NodeTree } from './nodeTree';
 import { getEndPosition } from './positions';
+import { forEachInSlices, mapInSlices, type TimeSlicer } from './timeSlicer';
 import type { FolderId, TreeNode } from './treeNode';
 import { getPathNodes, isInsideBranches } from './treeTraversal';
 
@@ -18,16 +19,17 @@ export function isValidMoveTarget(
 }
 
 /** Returns the nodes as they are after moving them to the end of targetId. */
-export function planMove(
+export async function planMove(
   tree: NodeTree,
   nodeIds: readonly string[],
   targetId: FolderId,
-): TreeNode[] {
+  slicer: TimeSlicer,
+): Promise<TreeNode[]> {
   if (!isValidMoveTarget(tree, new Set(nodeIds), targetId)) {
     throw new InvalidMoveTargetError(targetId);
   }
   const endPosition = getEndPosition(tree, targetId);
-  return nodeIds.map((nodeId, index) => ({
+  return mapInSlices(nodeIds, slicer, (nodeId, index) => ({
     ...getNode(tree, nodeId),
     parentId: targetId,
     position: endPosition + index,
@@ -35,12 +37,19 @@ export function planMove(
 }
 
 /** Returns former siblings to their location, except where later edits have made that invalid. */
-export function planMoveUndo(tree: NodeTree, nodesBeforeMove: readonly TreeNode[]): TreeNode[] {
+export async function planMoveUndo(
+  tree: NodeTree,
+  nodesBeforeMove: readonly TreeNode[],
+  slicer: TimeSlicer,
+): Promise<TreeNode[]> {
   const parentId = nodesBeforeMove[0]?.parentId ?? null;
   if (!hasFolder(tree, parentId)) return [];
   const ancestors = new Set(getPathNodes(tree, parentId));
-  return nodesBeforeMove.flatMap(({ id, position }) => {
+  const restoredNodes: TreeNode[] = [];
+  await forEachInSlices(nodesBeforeMove, slicer, ({ id, position }) => {
     const node = tree.nodesById.get(id);
-    return node === undefined || ancestors.has(node) ? [] : { ...node, parentId, position };
+    if (node === undefined || ancestors.has(node)) return;
+    restoredNodes.push({ ...node, parentId, position });
   });
+  return restoredNodes;
 }

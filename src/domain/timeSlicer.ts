@@ -36,9 +36,9 @@ export async function forEachInSlices<Item>(
 export async function mapInSlices<Item, Result>(
   items: Iterable<Item>,
   slicer: TimeSlicer,
-  mapItem: (item: Item) => Result,
+  mapItem: (item: Item, index: number) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  await forEachInSlices(items, slicer, (item) => results.push(mapItem(item)));
+  await forEachInSlices(items, slicer, (item, index) => results.push(mapItem(item, index)));
   return results;
 }

@@ -4,15 +4,18 @@ import { planCopy } from '../domain/planCopy';
 import { planDelete } from '../domain/planDelete';
 import { planMove, planMoveUndo } from '../domain/planMove';
 import { planRestore } from '../domain/planRestore';
-import type { FolderId } from '../domain/treeNode';
+import { mapInSlices } from '../domain/timeSlicer';
+import type { FolderId, TreeNode } from '../domain/treeNode';
 import { BRANCH_STRINGS } from '../strings/branchStrings';
 import { formatFolderTitle } from '../strings/nodeStrings';
 import type { CoreStores } from './createCoreStores';
 import { replaceImagePaths } from './replaceImagePaths';
 
+const MOVE_LABELS = { title: BRANCH_STRINGS.moving, failureMessage: BRANCH_STRINGS.moveFailed };
+
 /** `nodeIds` are siblings, in displayed order. Each stands for its whole branch. */
 export interface BranchActions {
-  moveBranches: (nodeIds: readonly string[], targetId: FolderId) => void;
+  moveBranches: (nodeIds: readonly string[], targetId: FolderId) => Promise<void>;
   copyBranches: (nodeIds: readonly string[], targetId: FolderId) => Promise<void>;
   deleteBranches: (nodeIds: readonly string[]) => Promise<void>;
   restoreBranch: (branch: DeletedBranch) => Promise<void>;
@@ -37,6 +40,14 @@ export function createBranchActions({
     return storage.imageFiles.addImageCopy(documentFiles.getUri(imagePath));
   }
 
+  function undoMove(nodesBeforeMove: readonly TreeNode[]): void {
+    void runOperation(MOVE_LABELS, ({ slicer }) =>
+      applyPlannedChange(slicer, async (notebook) => ({
+        saved: { nodes: await planMoveUndo(notebook.tree, nodesBeforeMove, slicer) },
+      })),
+    );
+  }
+
   async function restoreBranches(branchIds: readonly string[]): Promise<boolean> {
     const labels = {
       title: BRANCH_STRINGS.restoring,
@@ -59,15 +70,18 @@ export function createBranchActions({
   }
 
   return {
-    moveBranches: (nodeIds, targetId) => {
-      const nodeTree = tree.getState().notebook.tree;
-      const nodesBeforeMove = nodeIds.map((nodeId) => getNode(nodeTree, nodeId));
-      applyChange({ saved: { nodes: planMove(nodeTree, nodeIds, targetId) } });
+    moveBranches: async (nodeIds, targetId) => {
+      const change = await runOperation(MOVE_LABELS, ({ slicer }) =>
+        applyPlannedChange(slicer, async (notebook) => ({
+          nodesBeforeMove: await mapInSlices(nodeIds, slicer, (id) => getNode(notebook.tree, id)),
+          saved: { nodes: await planMove(notebook.tree, nodeIds, targetId, slicer) },
+        })),
+      );
+      if (change === null) return;
+      const folderTitle = formatFolderTitle(tree.getState().notebook.tree, targetId);
       notices
         .getState()
-        .offerUndo(BRANCH_STRINGS.formatMoved(formatFolderTitle(nodeTree, targetId)), () => {
-          applyChange({ saved: { nodes: planMoveUndo(nodeTree, nodesBeforeMove) } });
-        });
+        .offerUndo(BRANCH_STRINGS.formatMoved(folderTitle), () => undoMove(change.nodesBeforeMove));
     },
 
     copyBranches: async (nodeIds, targetId) => {

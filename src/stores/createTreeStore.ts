@@ -8,6 +8,7 @@ import {
   type NotebookChange,
 } from '../domain/notebook';
 import { getEndPosition, planReorder } from '../domain/positions';
+import { prepareChange } from '../domain/prepareChange';
 import type { TimeSlicer } from '../domain/timeSlicer';
 import { assertTextLimits, createTreeNode, type FolderId, type TreeNode } from '../domain/treeNode';
 import type { SettingsState } from './createSettingsStore';
@@ -49,10 +50,13 @@ export function createTreeStore(
       for (;;) {
         const { notebook, revision } = get();
         const change = await planChange(notebook);
+        const applyPreparedChange = await prepareChange(notebook, change, slicer);
         // This is the last point at which the operation can be cancelled.
         if (slicer.isSliceOver()) await slicer.yieldToUi();
         if (get().revision === revision) {
-          get().applyChange(change);
+          persistChange(change);
+          applyPreparedChange();
+          set({ revision: revision + 1 });
           return change;
         }
       }

@@ -59,7 +59,7 @@ test('a chain 100,000 deep survives loading, moving, deleting, restoring and cop
     notes: [buildFolderChain(depth), { title: 'Target', children: [] }],
   });
 
-  app.branchActions.moveBranches(['Level 1'], 'Target');
+  await app.branchActions.moveBranches(['Level 1'], 'Target');
   await app.branchActions.deleteBranches(['Level 1']);
   await app.branchActions.restoreBranch(listDeletedBranches(app)[0]);
   await app.branchActions.copyBranches(['Level 1'], null);

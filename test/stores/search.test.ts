@@ -117,7 +117,7 @@ describe('in a small notebook', () => {
   });
 
   test('results follow a move', async () => {
-    app.branchActions.moveBranches(['Photo'], 'Kitchen');
+    await app.branchActions.moveBranches(['Photo'], 'Kitchen');
 
     expect(await searchIds(app, 'jam', { filters: { folderId: 'Home' } })).toEqual(['Photo']);
   });

@@ -1,10 +1,10 @@
 import { FolderNotEmptyError } from '../../src/domain/editNode';
 import { getChildren } from '../../src/domain/nodeTree';
-import { InvalidMoveTargetError } from '../../src/domain/planMove';
 import { TextLimitError } from '../../src/domain/treeNode';
 import { JPEG_BYTES } from '../support/prepareDevice';
 import { failOperations } from '../support/stores/failureInjection';
 import {
+  flushWrites,
   installFakeClock,
   launchStores,
   restartStores,
@@ -102,24 +102,31 @@ describe('reordering', () => {
 });
 
 describe('moving and copying', () => {
-  test.each(['Travel', 'Lisbon', 'Milk', 'missing'])('Travel cannot move into %s', (targetId) => {
-    expect(() => app.branchActions.moveBranches(['Travel'], targetId)).toThrow(
-      InvalidMoveTargetError,
-    );
-  });
+  test.each(['Travel', 'Lisbon', 'Milk', 'missing'])(
+    'Travel cannot move into %s',
+    async (targetId) => {
+      const titlesBefore = listTreeTitles(app);
 
-  test('a selection moves to the end of the target in its order', () => {
-    app.branchActions.moveBranches(['Travel', 'Milk'], 'Home');
+      await app.branchActions.moveBranches(['Travel'], targetId);
+
+      expect(listTreeTitles(app)).toEqual(titlesBefore);
+      expect(getLatestNotice(app).kind).toBe('error');
+    },
+  );
+
+  test('a selection moves to the end of the target in its order', async () => {
+    await app.branchActions.moveBranches(['Travel', 'Milk'], 'Home');
 
     expect(listTreeTitles(app)).toEqual(['Home', '  Rent', '  Travel', '    Lisbon', '  Milk']);
   });
 
-  test('undoing an earlier move never creates a cycle', () => {
-    app.branchActions.moveBranches(['Lisbon'], null);
+  test('undoing an earlier move never creates a cycle', async () => {
+    await app.branchActions.moveBranches(['Lisbon'], null);
     const firstNotice = getLatestNotice(app);
-    app.branchActions.moveBranches(['Travel'], 'Lisbon');
+    await app.branchActions.moveBranches(['Travel'], 'Lisbon');
 
     firstNotice.action.onPress();
+    await flushWrites(app);
 
     expect(listTreeTitles(app)).toEqual(['Home', '  Rent', 'Milk', 'Lisbon', '  Travel']);
   });

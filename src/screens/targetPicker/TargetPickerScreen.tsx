@@ -33,7 +33,7 @@ export function TargetPickerScreen({
     if (!navigation.isFocused()) return;
     selection.getState().endSelection();
     navigation.goBack();
-    if (operation === 'move') branchActions.moveBranches(nodeIds, targetId);
+    if (operation === 'move') void branchActions.moveBranches(nodeIds, targetId);
     else void branchActions.copyBranches(nodeIds, targetId);
   }
 
