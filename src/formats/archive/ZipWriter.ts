@@ -1,12 +1,9 @@
-import { Zip, ZipDeflate, type DeflateOptions } from 'fflate';
+import { Zip } from 'fflate';
 import type { ByteReader } from '../../services/FileStore';
 import type { ExportRequest } from '../exportTypes';
 import { concatenateBytes } from '../io/concatenateBytes';
 import { forEachChunk } from '../io/forEachChunk';
-
-// Uncompressed, because JPEG does not shrink and compressing small notes is slow without a JIT.
-// Still the deflate method, because Java's ZipInputStream rejects a streamed stored entry.
-const DEFLATE_OPTIONS: DeflateOptions = { level: 0 };
+import { UncompressedZipEntry } from './UncompressedZipEntry';
 
 /** Streams entries into a zip file, one after the other. */
 export class ZipWriter {
@@ -27,7 +24,7 @@ export class ZipWriter {
   }
 
   async addFile(path: string, source: Omit<ByteReader, 'close'>): Promise<void> {
-    const entry = new ZipDeflate(path, DEFLATE_OPTIONS);
+    const entry = new UncompressedZipEntry(path);
     entry.mtime = this.request.exportedAt;
     this.zip.add(entry);
     await forEachChunk(source.sizeBytes, this.request.slicer, (start, end) => {

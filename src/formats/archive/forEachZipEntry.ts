@@ -4,11 +4,25 @@ import { decodeLatin1 } from '../io/decodeLatin1';
 import { CHUNK_LENGTH } from '../io/forEachChunk';
 import type { ArchiveEntry, EntryVisitor } from './ArchiveEntry';
 import { Crc32 } from './Crc32';
-import { createDecompressor, type Decompressor } from './createDecompressor';
+import {
+  createDecompressor,
+  createSingleChunkInflater,
+  type Decompressor,
+} from './createDecompressor';
 import { readDataOffset, readZipDirectory, type ZipHeader } from './readZipDirectory';
 
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
+
+function selectDecompressor({
+  compressionMethod,
+  compressedBytes,
+  sizeBytes,
+}: ZipHeader): Decompressor {
+  if (compressionMethod === STORED_METHOD) return (chunk) => chunk;
+  if (compressedBytes <= CHUNK_LENGTH) return createSingleChunkInflater(sizeBytes);
+  return createDecompressor(new Inflate());
+}
 
 async function extractEntry(
   header: ZipHeader,
@@ -16,10 +30,7 @@ async function extractEntry(
 ): Promise<Uint8Array | null> {
   const startOffset = readDataOffset(reader, header);
   const endOffset = startOffset + header.compressedBytes;
-  const decompressChunk: Decompressor =
-    header.compressionMethod === STORED_METHOD
-      ? (chunk) => chunk
-      : createDecompressor(new Inflate());
+  const decompressChunk = selectDecompressor(header);
 
   const bytes = new Uint8Array(header.sizeBytes);
   let byteCount = 0;
