@@ -38,6 +38,10 @@ export function buildNotebook({ nodes = [], ...otherRecords }: Partial<StoredRec
   return notebook;
 }
 
+export function countChangedNodes({ removed, saved }: NotebookChange): number {
+  return (removed?.nodes?.length ?? 0) + (saved?.nodes?.length ?? 0);
+}
+
 export function getKeywordIds(notebook: Notebook, nodeId: string): readonly string[] {
   return notebook.keywordIdsByNodeId.get(nodeId) ?? NO_KEYWORD_IDS;
 }

@@ -3,6 +3,7 @@ import { compareByPosition, type NodeTree } from './nodeTree';
 import {
   addKeywordLink,
   applyNotebookChange,
+  countChangedNodes,
   removeKeywordLink,
   type Notebook,
   type NotebookChange,
@@ -69,8 +70,7 @@ export async function prepareChange(
   change: NotebookChange,
   slicer: TimeSlicer,
 ): Promise<() => void> {
-  const { removed, saved } = change;
-  const changedNodeCount = (removed?.nodes?.length ?? 0) + (saved?.nodes?.length ?? 0);
+  const changedNodeCount = countChangedNodes(change);
   const isLarge =
     changedNodeCount >= MIN_REBUILD_NODE_COUNT &&
     changedNodeCount >= MIN_REBUILD_FRACTION * notebook.tree.nodesById.size;
@@ -82,8 +82,8 @@ export async function prepareChange(
     Object.assign(notebook.tree, tree);
     notebook.keywordIdsByNodeId = keywordIdsByNodeId;
     applyNotebookChange(notebook, {
-      removed: { ...removed, nodes: [], nodeKeywords: [] },
-      saved: { ...saved, nodes: [], nodeKeywords: [] },
+      removed: { ...change.removed, nodes: [], nodeKeywords: [] },
+      saved: { ...change.saved, nodes: [], nodeKeywords: [] },
     });
   };
 }

@@ -22,6 +22,8 @@ export function useSearchResults(
   const { searchActions } = useAppStores();
   const computeResults = useCallback<SlicedComputation<SearchResults>>(
     async (slicer, publishPartialResult) => {
+      // The keystroke's frame is drawn before the search starts.
+      await slicer.yieldToUi();
       const terms = parseSearchTerms(query);
       const onFirstPage = (entries: readonly SearchEntry[]): void =>
         publishPartialResult({ query, terms, entries, isComplete: false });

@@ -1,5 +1,10 @@
 import { collectImagePaths, listReleasedImagePaths } from '../domain/imageReferences';
-import { buildNotebook, type Notebook, type NotebookChange } from '../domain/notebook';
+import {
+  buildNotebook,
+  countChangedNodes,
+  type Notebook,
+  type NotebookChange,
+} from '../domain/notebook';
 import { repairRecords } from '../domain/repairRecords';
 import type { TimeSlicer } from '../domain/timeSlicer';
 import type { AppServices } from '../services/AppServices';
@@ -8,6 +13,9 @@ import { createImageFiles, type ImageFiles } from './createImageFiles';
 import type { WriteQueue } from './createWriteQueue';
 import { mapCollections } from './databaseLayout';
 import { getStoredRecords, type DatabaseContents } from './readDatabase';
+
+// Above this, comparing each node's image would take longer than a frame.
+const MAX_COMPARED_NODE_COUNT = 10_000;
 
 /** Keeps the database and the image files in step with the notebook in memory. */
 export interface NotebookStorage {
@@ -72,7 +80,8 @@ export function createNotebookStorage(
     },
     persistChange: (change) => {
       if (database === null) throw new Error('persistChange was called before openNotebook');
-      listReleasedImagePaths(database.notebook, change).forEach(imageFiles.releaseImage);
+      if (countChangedNodes(change) > MAX_COMPARED_NODE_COUNT) imageFiles.releaseAllImages();
+      else listReleasedImagePaths(database.notebook, change).forEach(imageFiles.releaseImage);
       database.writer.addChange(change);
       writeQueue.scheduleWrite(commitChanges);
     },

@@ -1,3 +1,4 @@
+import { createTreeNode } from '../../src/domain/treeNode';
 import { writeFileBytes } from '../../src/storage/writeFileBytes';
 import { JPEG_BYTES } from '../support/prepareDevice';
 import { failOperations } from '../support/stores/failureInjection';
@@ -8,7 +9,12 @@ import {
   restartStores,
   runMaintenance,
 } from '../support/stores/launchStores';
-import { listDeletedBranches, listFileNames, listTreeTitles } from '../support/stores/storeQueries';
+import {
+  findNode,
+  listDeletedBranches,
+  listFileNames,
+  listTreeTitles,
+} from '../support/stores/storeQueries';
 
 installFakeClock();
 
@@ -25,6 +31,23 @@ test('removing a picture removes its file', async () => {
 
   expect(listImages()).toEqual([]);
 });
+
+test.each([
+  [null, []],
+  ['images/a.jpg', ['a.jpg']],
+])(
+  'replacing a note by 10,001 nodes with imagePath %s leaves %j',
+  async (imagePath, expectedNames) => {
+    const nodes = Array.from({ length: 10_001 }, () => createTreeNode({ imagePath }));
+
+    app.tree
+      .getState()
+      .applyChange({ removed: { nodes: [findNode(app, 'Photo')] }, saved: { nodes } });
+    await flushWrites(app);
+
+    expect(listImages()).toEqual(expectedNames);
+  },
+);
 
 test('a file stays until the removal of its picture is committed', async () => {
   app.device.conditions.beforeOperation = failOperations(/setItem manifest/);
