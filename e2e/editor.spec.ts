@@ -53,6 +53,19 @@ test('tapping a line puts the cursor at its end', async ({ page }) => {
   await expect(getField(page, 'Note text')).toHaveValue(/4 eggs, sugar\n\nBake/);
 });
 
+test('typing continues at the cursor after the window of a long note moves', async ({ page }) => {
+  await openScenario(page, 'edge-cases');
+  await pressButtons(page, 'Longest note', 'Edit');
+  const lastWindowText = await getField(page, 'Note text').inputValue();
+
+  await pressButtons(page, 'Earlier text');
+  await page.keyboard.type('New. ');
+  await pressButtons(page, 'Show all');
+
+  const body = await getField(page, 'Note text').inputValue();
+  expect(body.slice(body.indexOf('New. '))).toBe(`New. ${lastWindowText}`);
+});
+
 for (const [noteTitle, query] of [
   ['Longest note', 'zeppelin'],
   ['Longest list', 'Item 700'],
