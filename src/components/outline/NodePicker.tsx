@@ -1,109 +1,37 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getChildIds, hasFolder } from '../../domain/nodeTree';
-import { toggleSetMember } from '../../domain/toggleSetMember';
-import type { FolderId, NodeKind } from '../../domain/treeNode';
-import { getPathNodes } from '../../domain/treeTraversal';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { usePagePadding } from '../../hooks/usePagePadding';
-import { useSearchResults } from '../../hooks/useSearchResults';
-import { useSetting } from '../../hooks/useSetting';
-import { useTreeStore } from '../../hooks/useTreeStore';
 import { BRANCH_STRINGS } from '../../strings/branchStrings';
 import { SEARCH_STRINGS } from '../../strings/searchStrings';
 import { SPACING_SCALE } from '../../theme/layoutTokens';
 import { SearchField } from '../controls/SearchField';
 import { FormFootnote } from '../form/FormFootnote';
-import { listOutlineRows, type OutlineRowData } from './listOutlineRows';
-import { OutlineList } from './OutlineList';
-import { OutlineRow } from './OutlineRow';
+import { DeferredMount } from '../layout/DeferredMount';
+import { NodePickerList, type NodePickerListProps } from './NodePickerList';
 
-const BASE_ROW_HEIGHT = 48;
-
-interface NodePickerProps {
-  /** With "folder", notes are hidden. With "note", tapping a folder expands it. Default: both. */
-  selectableKind?: NodeKind;
-  /** The list opens expanded and scrolled to this folder. */
-  currentFolderId?: FolderId;
-  isDisabled?: (nodeId: FolderId) => boolean;
+interface NodePickerProps extends Omit<NodePickerListProps, 'query'> {
   hint?: string;
-  onSelect: (nodeId: FolderId) => void;
 }
 
 /** The whole tree as one virtualized, expandable, searchable list. */
-export function NodePicker({
-  selectableKind,
-  currentFolderId = null,
-  isDisabled,
-  hint,
-  onSelect,
-}: NodePickerProps): ReactElement {
+export function NodePicker({ hint, ...listProps }: NodePickerProps): ReactElement {
   const pagePadding = usePagePadding();
-  const rowHeight = Math.round(
-    BASE_ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale * 0.85),
-  );
-  const [rootChildSort] = useSetting('rootChildSort');
-  const treeState = useTreeStore((state) => state);
-  const { tree } = treeState.notebook;
-  const includesNotes = selectableKind !== 'folder';
-
-  const [expandedIds, setExpandedIds] = useState(() =>
-    new Set<FolderId>(getPathNodes(tree, currentFolderId).map((node) => node.id)).add(null),
-  );
-  const outlineRows = useMemo(
-    () => listOutlineRows(treeState.notebook.tree, { expandedIds, includesNotes, rootChildSort }),
-    [treeState, expandedIds, includesNotes, rootChildSort],
-  );
-  const currentRowIndex = outlineRows.findIndex((row) => row.node?.id === currentFolderId);
-
   const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '';
-  const filters = useMemo(() => ({ kind: selectableKind }), [selectableKind]);
-  const results = useSearchResults(query, filters, isSearching);
-  const resultRows = useMemo(
-    () => results?.entries.map(({ node }) => ({ node, depth: null })),
-    [results],
-  );
-  const rows = (isSearching && resultRows) || outlineRows;
-  const isOutline = rows === outlineRows;
-
-  function toggleFolder(folderId: FolderId): void {
-    setExpandedIds(toggleSetMember(expandedIds, folderId));
-  }
-
-  function renderRow({ item }: { item: OutlineRowData }): ReactElement {
-    const nodeId = item.node?.id ?? null;
-    const isExpandable =
-      isOutline &&
-      getChildIds(tree, nodeId).some((childId) => includesNotes || hasFolder(tree, childId));
-    const isSelectable = selectableKind !== 'note' || item.node?.kind === 'note';
-    return (
-      <OutlineRow
-        {...item}
-        height={rowHeight}
-        isExpanded={isExpandable ? expandedIds.has(nodeId) : undefined}
-        isCurrent={nodeId !== null && nodeId === currentFolderId}
-        isDisabled={isDisabled?.(nodeId) ?? false}
-        onToggle={() => toggleFolder(nodeId)}
-        onPress={() => (isSelectable ? onSelect(nodeId) : toggleFolder(nodeId))}
-      />
-    );
-  }
+  // Re-rendering the rows must not delay a keystroke.
+  const deferredQuery = useDeferredValue(query);
+  const isFolderPicker = listProps.selectableKind === 'folder';
 
   return (
     <View style={[styles.picker, pagePadding]}>
       <SearchField
-        label={includesNotes ? SEARCH_STRINGS.searchNotes : BRANCH_STRINGS.searchFolders}
+        label={isFolderPicker ? BRANCH_STRINGS.searchFolders : SEARCH_STRINGS.searchNotes}
         value={query}
         onChangeText={setQuery}
       />
-      <OutlineList
-        key={String(isOutline)}
-        rows={rows}
-        rowHeight={rowHeight}
-        currentRowIndex={isOutline ? currentRowIndex : 0}
-        renderRow={renderRow}
-      />
-      {hint !== undefined && <FormFootnote text={hint} />}
+      <DeferredMount>
+        <NodePickerList query={deferredQuery} {...listProps} />
+        {hint !== undefined && <FormFootnote text={hint} />}
+      </DeferredMount>
     </View>
   );
 }
