@@ -80,8 +80,9 @@ export function connectToBrowser(device: FakeDevice): UiServices {
         return services.speechInput.start();
       },
     },
+    // This behaves like React Native's idle callback. Chromium's own waits 50 ms between calls.
     taskScheduler: {
-      waitForIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
+      waitForIdle: () => scheduler.postTask(() => undefined, { priority: 'background' }),
     },
   };
 }
