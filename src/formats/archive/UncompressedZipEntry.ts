@@ -1,6 +1,5 @@
 import { ZipPassThrough } from 'fflate';
-
-const DEFLATE_METHOD = 8;
+import { DEFLATE_METHOD } from './compressionMethods';
 
 /**
  * Uncompressed, because JPEG does not shrink and compressing small notes is slow without a JIT. It

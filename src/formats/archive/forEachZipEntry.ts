@@ -3,6 +3,7 @@ import type { ImportRequest } from '../importTypes';
 import { decodeLatin1 } from '../io/decodeLatin1';
 import { CHUNK_LENGTH } from '../io/forEachChunk';
 import type { ArchiveEntry, EntryVisitor } from './ArchiveEntry';
+import { DEFLATE_METHOD, STORED_METHOD } from './compressionMethods';
 import { Crc32 } from './Crc32';
 import {
   createDecompressor,
@@ -10,9 +11,6 @@ import {
   type Decompressor,
 } from './createDecompressor';
 import { readDataOffset, readZipDirectory, type ZipHeader } from './readZipDirectory';
-
-const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
 
 function selectDecompressor({
   compressionMethod,

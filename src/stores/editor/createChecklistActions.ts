@@ -95,7 +95,8 @@ export function createChecklistActions(
     // text comes from the draft and not from the input's props.
     splitActiveItem: () => {
       const { activeField, selection } = cursor.getState();
-      const activeItem = getItems().find((item) => item.key === activeField);
+      if (typeof activeField !== 'number') return;
+      const activeItem = findItem(getItems(), activeField);
       if (activeItem === undefined) return;
       const textBefore = activeItem.text.slice(0, selection.startIndex);
       const textAfter = activeItem.text.slice(selection.endIndex);

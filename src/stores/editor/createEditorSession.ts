@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand';
+import { findItem } from '../../domain/checklist';
 import { insertDictation } from '../../domain/insertDictation';
 import type { CoreStores } from '../createCoreStores';
 import { createBodyActions, selectWindowText, type BodyActions } from './createBodyActions';
@@ -46,7 +47,7 @@ export function createEditorSession(
     const { title, items } = draft.getState().history.current;
     if (field === 'title') return title;
     if (field === 'body') return items === null ? selectWindowText(draft.getState()) : undefined;
-    return items?.find((item) => item.key === field)?.text;
+    return items === null || field === null ? undefined : findItem(items, field)?.text;
   }
 
   function setFieldText(field: EditorField, text: string, editKind: EditKind): boolean {
