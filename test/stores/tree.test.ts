@@ -1,6 +1,8 @@
 import { FolderNotEmptyError } from '../../src/domain/editNode';
 import { getChildren } from '../../src/domain/nodeTree';
+import { InvalidMoveTargetError, planMove } from '../../src/domain/planMove';
 import { TextLimitError } from '../../src/domain/treeNode';
+import { eagerSlicer } from '../support/eagerSlicer';
 import { JPEG_BYTES } from '../support/prepareDevice';
 import { failOperations } from '../support/stores/failureInjection';
 import {
@@ -102,17 +104,27 @@ describe('reordering', () => {
 });
 
 describe('moving and copying', () => {
-  test.each(['Travel', 'Lisbon', 'Milk', 'missing'])(
-    'Travel cannot move into %s',
-    async (targetId) => {
+  describe.each(['Travel', 'Lisbon', 'Milk', 'missing'])('moving Travel into %s', (targetId) => {
+    test('is rejected by planMove', async () => {
+      const plan = planMove(getNotebook(app).tree, ['Travel'], targetId, eagerSlicer);
+
+      await expect(plan).rejects.toThrow(InvalidMoveTargetError);
+    });
+
+    test('leaves the tree unchanged', async () => {
       const titlesBefore = listTreeTitles(app);
 
       await app.branchActions.moveBranches(['Travel'], targetId);
 
       expect(listTreeTitles(app)).toEqual(titlesBefore);
+    });
+
+    test('shows an error notice', async () => {
+      await app.branchActions.moveBranches(['Travel'], targetId);
+
       expect(getLatestNotice(app).kind).toBe('error');
-    },
-  );
+    });
+  });
 
   test('a selection moves to the end of the target in its order', async () => {
     await app.branchActions.moveBranches(['Travel', 'Milk'], 'Home');
